@@ -1,0 +1,41 @@
+import { OpenAPIClientAxios } from 'openapi-client-axios'
+
+import { convertHttpError } from './errors'
+import definition from './generated/definition.json'
+
+export const REQUEST_TIMEOUT_MS = 15_000
+
+/**
+ * Creates the API client of one session. It has one method per `operationId`.
+ *
+ * @param {object} options
+ * @param {string} options.serverUrl
+ * @param {string | null} options.token
+ * @param {(serverTimeMs: number) => void} options.onServerTime
+ * @param {(error: import('./errors').ApiError) => void} options.onError
+ * @returns {import('./generated/client').Client}
+ */
+export function createApiClient({ serverUrl, token, onServerTime, onError }) {
+  const api = new OpenAPIClientAxios({
+    definition,
+    axiosConfigDefaults: {
+      baseURL: serverUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+    },
+  }).initSync()
+
+  api.interceptors.response.use(
+    (response) => {
+      const serverTime = response.headers['x-server-time']
+      if (serverTime) onServerTime(Date.parse(serverTime))
+      return response
+    },
+    (cause) => {
+      const error = convertHttpError(cause)
+      onError(error)
+      throw error
+    },
+  )
+  return api
+}

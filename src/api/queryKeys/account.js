@@ -1,0 +1,4 @@
+export const accountKeys = {
+  detail: () => ['account', 'detail'],
+  handleAvailability: (handle) => ['account', 'handleAvailability', handle],
+}

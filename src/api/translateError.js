@@ -1,0 +1,30 @@
+import { i18n } from '../i18n'
+
+const SECONDS_PER_MINUTE = 60
+const SECONDS_PER_HOUR = 3600
+
+function translateRetryDelay(seconds) {
+  if (seconds < SECONDS_PER_MINUTE) return i18n.t('errors:retryIn.seconds', { count: seconds })
+  if (seconds < SECONDS_PER_HOUR) {
+    return i18n.t('errors:retryIn.minutes', { count: Math.ceil(seconds / SECONDS_PER_MINUTE) })
+  }
+  return i18n.t('errors:retryIn.hours', { count: Math.ceil(seconds / SECONDS_PER_HOUR) })
+}
+
+/** Returns the sentence that explains `error` to the user, chosen by its `code`. */
+export function translateError(error) {
+  const message = i18n.t([`errors:codes.${error?.code}`, 'errors:unknown'])
+  if (error?.code !== 'rate_limited') return message
+
+  const advice = error.retryAfterSeconds
+    ? translateRetryDelay(Math.ceil(error.retryAfterSeconds))
+    : i18n.t('errors:retryIn.unknown')
+  return `${message} ${advice}`
+}
+
+/** Returns the sentence to show beside a field, for a client or server validation error. */
+export function translateFieldError({ code, limit }) {
+  return i18n.t([`errors:fields.${code}`, `errors:codes.${code}`, 'errors:fields.invalid'], {
+    count: limit,
+  })
+}

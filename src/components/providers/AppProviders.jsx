@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider, useSelector } from 'react-redux'
+import { PersistGate } from 'redux-persist/integration/react'
+
+import { monitorConnectivity } from '../../api/connectivity'
+import { usePreference } from '../../hooks/usePreference'
+import { ServicesContext } from '../../hooks/useServices'
+import { createStore } from '../../store'
+import { DesignProvider } from '../ui/DesignProvider'
+import { RenderErrorBoundary } from './RenderErrorBoundary'
+import { SessionProvider } from './SessionProvider'
+
+/** The providers that read the store. The splash screen stays until the session is restored. */
+function StoreConsumers({ children }) {
+  const isSessionRestored = useSelector((state) => state.session.isRestored)
+  const [appearance] = usePreference('appearance')
+  const [language] = usePreference('language')
+  if (!isSessionRestored) return null
+
+  return (
+    <SessionProvider>
+      <DesignProvider appearance={appearance} language={language}>
+        <RenderErrorBoundary>{children}</RenderErrorBoundary>
+      </DesignProvider>
+    </SessionProvider>
+  )
+}
+
+/**
+ * @param {object} props
+ * @param {object} props.services The server address and the phone adapters.
+ * @param {React.ReactNode} props.children
+ */
+export function AppProviders({ services, children }) {
+  const [{ store, persistor }] = useState(() => createStore(services))
+  useEffect(() => monitorConnectivity(services.serverUrl), [services.serverUrl])
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ServicesContext value={services}>
+            <Provider store={store}>
+              <PersistGate persistor={persistor}>
+                <StoreConsumers>{children}</StoreConsumers>
+              </PersistGate>
+            </Provider>
+          </ServicesContext>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

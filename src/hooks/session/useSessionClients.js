@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react'
+
+export const SessionClientsContext = createContext(null)
+
+/** Returns the current session's `api`, `socket`, `offlineQueue` and `signOutCallbacks`. */
+export function useSessionClients() {
+  return useContext(SessionClientsContext)
+}

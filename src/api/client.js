@@ -13,11 +13,12 @@ export const REQUEST_TIMEOUT_MS = 15_000
  * @param {string | null} options.token
  * @param {(serverTimeMs: number) => void} options.onServerTime
  * @param {(error: import('./errors').ApiError) => void} options.onError
- * @returns {import('./generated/client').Client}
+ * @returns {import('./generated/types').Client}
  */
 export function createApiClient({ serverUrl, token, onServerTime, onError }) {
   const api = new OpenAPIClientAxios({
     definition,
+    quick: true,
     axiosConfigDefaults: {
       baseURL: serverUrl,
       timeout: REQUEST_TIMEOUT_MS,

@@ -31,7 +31,7 @@ export const selectAccountId = (state) => state.session.accountId
 
 export const restoreSession = () => async (dispatch, _getState, services) => {
   // Android cannot decrypt a value that was restored from a backup. The user signs in again.
-  const credentials = await services.tokenStore
+  const credentials = await services.tokenStorage
     .get()
     .then(JSON.parse)
     .catch(() => null)
@@ -41,13 +41,13 @@ export const restoreSession = () => async (dispatch, _getState, services) => {
 export const startSession =
   ({ token, accountId }) =>
   async (dispatch, _getState, services) => {
-    await services.tokenStore.set(JSON.stringify({ token, accountId }))
+    await services.tokenStorage.set(JSON.stringify({ token, accountId }))
     dispatch(sessionLoaded({ token, accountId }))
   }
 
 export const endSession = (accountId) => async (dispatch, _getState, services) => {
   dispatch(signedOut({ accountId }))
-  await services.tokenStore.remove()
+  await Promise.all([services.tokenStorage.remove(), services.localFiles.clear()])
 }
 
 /** Reacts to `unauthenticated` or `account_suspended`, unless `token` is of an earlier session. */
@@ -60,5 +60,5 @@ export const handleSessionError =
       return
     }
     dispatch(sessionExpired())
-    await services.tokenStore.remove()
+    await services.tokenStorage.remove()
   }

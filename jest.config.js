@@ -24,7 +24,10 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/__tests__', '<rootDir>/src'],
     testMatch: ['<rootDir>/__tests__/**/*.test.js?(x)'],
-    transform: { ...preset.transform, [SOURCE_PATTERN]: [transformer, { ...babelOptions, plugins }] },
+    transform: {
+      ...preset.transform,
+      [SOURCE_PATTERN]: [transformer, { ...babelOptions, plugins }],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -5,7 +5,9 @@ module.exports = ({ template }) => ({
       if (!path.matchesPattern('require.context')) return
       const modulePath = JSON.stringify(require.resolve('./createRequireContext'))
       path.replaceWith(
-        template.expression.ast(`require(${modulePath}).createRequireContext.bind(null, __dirname)`),
+        template.expression.ast(
+          `require(${modulePath}).createRequireContext.bind(null, __dirname)`,
+        ),
       )
     },
   },

@@ -46,7 +46,8 @@ export function updateCachedQueries(queryClient, queryKey, updater) {
  * @param {object | ((entity: object) => object)} update Fields to merge, or an updater.
  */
 export function updateCachedEntity(queryClient, id, update) {
-  const updateEntity = typeof update === 'function' ? update : (entity) => ({ ...entity, ...update })
+  const updateEntity =
+    typeof update === 'function' ? update : (entity) => ({ ...entity, ...update })
   updateCachedQueries(queryClient, [], (data) =>
     transformDeep(data, (node) => (node.id === id ? updateEntity(node) : node)),
   )

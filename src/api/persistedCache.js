@@ -71,7 +71,8 @@ export function createPersistedCache(queryClient, accountId) {
     buster: CACHE_VERSION,
     maxAge: CACHE_MAX_AGE_MS,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.persist !== false,
+      shouldDehydrateQuery: ({ state, meta }) =>
+        state.data !== undefined && meta?.persist !== false,
       shouldDehydrateMutation: () => false,
     },
   }

@@ -1,8 +1,4 @@
-import {
-  focusManager,
-  IsRestoringProvider,
-  QueryClientProvider,
-} from '@tanstack/react-query'
+import { focusManager, IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query'
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { useSelector, useStore } from 'react-redux'
 

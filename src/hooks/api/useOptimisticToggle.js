@@ -29,7 +29,9 @@ export function useOptimisticToggle({ field, countField, request, onSuccess }) {
   const { api, requestedToggleValues } = useSessionClients()
 
   function showValue(entity, isOn) {
-    updateCachedEntity(queryClient, entity.id, (copy) => setField(copy, { field, countField }, isOn))
+    updateCachedEntity(queryClient, entity.id, (copy) =>
+      setField(copy, { field, countField }, isOn),
+    )
   }
 
   async function sendRequestedValue(entity, key) {

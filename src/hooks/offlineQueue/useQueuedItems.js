@@ -5,7 +5,8 @@ import { selectQueuedItems } from '../../store/offlineQueue/slice'
 /** @returns {import('../../store/offlineQueue/slice').QueueItem[]} One lane's items, oldest first. */
 export function useQueuedItems(kind, laneId) {
   return useSelector(
-    (state) => selectQueuedItems(state).filter((item) => item.kind === kind && item.laneId === laneId),
+    (state) =>
+      selectQueuedItems(state).filter((item) => item.kind === kind && item.laneId === laneId),
     shallowEqual,
   )
 }

@@ -7,7 +7,7 @@ module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
     'coverage/',
-    'dist/',
+    '**/dist/',
     'playwright-report/',
     'screenshots/',
     'server/',

@@ -1,0 +1,24 @@
+/** Adds the settings that depend on TOSSUP_SERVER_URL to app.json. */
+module.exports = ({ config }) => {
+  const serverUrl = process.env.TOSSUP_SERVER_URL?.replace(/\/+$/, '')
+  if (!serverUrl) {
+    if (process.env.NODE_ENV === 'production') {
+      throw new Error('TOSSUP_SERVER_URL must be set to the https URL of the server')
+    }
+    return config
+  }
+
+  const { hostname } = new URL(serverUrl)
+  const shareLinkFilter = {
+    action: 'VIEW',
+    autoVerify: true,
+    category: ['BROWSABLE', 'DEFAULT'],
+    data: [{ scheme: 'https', host: hostname, pathPrefix: '/s/' }],
+  }
+  return {
+    ...config,
+    ios: { ...config.ios, associatedDomains: [`applinks:${hostname}`] },
+    android: { ...config.android, intentFilters: [shareLinkFilter] },
+    extra: { serverUrl },
+  }
+}

@@ -1,0 +1,27 @@
+// Fast Refresh in the browser requires this import to come first.
+import '@expo/metro-runtime'
+
+import { registerRootComponent } from 'expo'
+import { Platform } from 'react-native'
+
+import { Root } from '../src/Root'
+import { TestAccountPicker } from './TestAccountPicker'
+
+function registerApp(platformServices) {
+  const services = {
+    ...platformServices,
+    SignInExtras: TestAccountPicker,
+    // Neither a browser nor Expo Go has the native compressor.
+    compressVideo: async (uri) => uri,
+  }
+  registerRootComponent(function App() {
+    return <Root services={services} />
+  })
+}
+
+// Each module is loaded on its own platform only: several phone libraries throw on import in a browser.
+if (Platform.OS === 'web') {
+  require('./browser/browserServices').createBrowserServices().then(registerApp)
+} else {
+  registerApp(require('./expoGoServices').expoGoServices)
+}

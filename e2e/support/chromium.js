@@ -1,0 +1,20 @@
+import fs from 'node:fs'
+import path from 'node:path'
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+function findChromium() {
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidate) => fs.existsSync(candidate))
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH to its executable')
+  }
+  return executablePath
+}
+
+export const launchOptions = {
+  get executablePath() {
+    return process.env.CHROMIUM_PATH ?? findChromium()
+  },
+}

@@ -7,11 +7,6 @@ export function normalizeText(text) {
   return text.trim().normalize('NFC')
 }
 
-/** Counts code points after normalisation. `String.length` counts an emoji twice. */
-export function countCharacters(text) {
-  return [...normalizeText(text)].length
-}
-
 /** Returns the limits that the server's schema `schemaName` declares for `field`. */
 export function getFieldLimits(schemaName, field) {
   const limits = fieldLimits[schemaName]?.[field]

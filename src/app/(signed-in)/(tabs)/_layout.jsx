@@ -1,0 +1,16 @@
+import { Tabs } from 'expo-router/js-tabs'
+
+import { TabBar } from '../../../components/navigation/TabBar'
+
+const renderTabBar = (props) => <TabBar {...props} />
+
+export default function TabsLayout() {
+  return (
+    <Tabs tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="index" />
+      <Tabs.Screen name="search" />
+      <Tabs.Screen name="ladder" />
+      <Tabs.Screen name="messages" />
+    </Tabs>
+  )
+}

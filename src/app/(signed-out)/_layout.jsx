@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router'
+
+import { STACK_OPTIONS } from '../../components/navigation/stackOptions'
+
+export const unstable_settings = { anchor: 'welcome' }
+
+export default function SignedOutLayout() {
+  return (
+    <Stack screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="welcome" />
+    </Stack>
+  )
+}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { avatarColors, radii } from '../../constants/theme'
 import { defineStyles } from '../../hooks/theme/defineStyles'
+import { useMediaUrl } from '../../hooks/useMediaUrl'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
@@ -24,6 +25,7 @@ function selectAvatarColor(key) {
 export function Avatar({ user, size = 40, online = false, style }) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const resolveMediaUrl = useMediaUrl()
   const [initial] = Array.from(user?.displayName?.trim() ?? '')
   const dotSize = Math.max(12, Math.round(size * 0.3))
 
@@ -50,7 +52,7 @@ export function Avatar({ user, size = 40, online = false, style }) {
         )}
         {user?.avatarUrl && (
           <Image
-            source={user.avatarUrl}
+            source={resolveMediaUrl(user.avatarUrl)}
             recyclingKey={user.avatarUrl}
             alt=""
             style={StyleSheet.absoluteFill}

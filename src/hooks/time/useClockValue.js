@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react'
 
+import { useServerTime } from '../useServerTime'
+
 const TICK_INTERVAL_MS = 1000
 
 const listeners = new Set()
@@ -18,12 +20,14 @@ function subscribe(listener) {
 }
 
 /**
- * Evaluates `selectValue` on a shared one-second timer, and re-renders only when its result changes.
+ * Evaluates `selectValue` with the server's time on a shared one-second timer, and re-renders only
+ * when its result changes.
  *
  * @template {string | number | boolean} T
  * @param {(nowMs: number) => T} selectValue
  * @returns {T}
  */
 export function useClockValue(selectValue) {
-  return useSyncExternalStore(subscribe, () => selectValue(Date.now()))
+  const getServerTime = useServerTime()
+  return useSyncExternalStore(subscribe, () => selectValue(getServerTime()))
 }

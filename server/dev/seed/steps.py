@@ -1,0 +1,29 @@
+"""Fills a development database with invented people and content."""
+
+from collections.abc import Awaitable, Callable
+
+from dev.seed.seeder import Seeder
+from dev.seed.users import seed_users
+from dev.stand_ins import AdjustableClock, FakeMailGateway
+from tossup.core.runtime import Runtime, Services
+from tossup.core.settings import Settings
+
+SeedStep = Callable[[Seeder], Awaitable[None]]
+
+EMPTY_DATABASE_STEPS: list[SeedStep] = [
+    seed_users,
+]
+EVERY_START_STEPS: list[SeedStep] = []
+
+
+async def seed_database(settings: Settings) -> None:
+    services = Services(clock=AdjustableClock(), mail_gateway=FakeMailGateway(), push_gateway=None)
+    runtime = Runtime(settings, services)
+    try:
+        seeder = Seeder(runtime)
+        await seeder.load_user_ids()
+        initial_steps = [] if seeder.user_ids else EMPTY_DATABASE_STEPS
+        for step in (*initial_steps, *EVERY_START_STEPS):
+            await step(seeder)
+    finally:
+        await runtime.close()

@@ -1,0 +1,412 @@
+"""Create the initial schema"""
+
+import sqlalchemy as sa
+import sqlmodel
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=True),
+        sa.Column("password_hash", sa.String(), nullable=True),
+        sa.Column("handle", sa.String(), nullable=True),
+        sa.Column("display_name", sa.String(), nullable=False),
+        sa.Column("bio", sa.String(), nullable=False),
+        sa.Column("avatar_url", sa.String(), nullable=True),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column(
+            "gender",
+            sa.Enum("woman", "man", "undisclosed", name="gender", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "locale",
+            sa.Enum("en", "es", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("show_online", sa.Boolean(), nullable=False),
+        sa.Column("muted_notification_kinds", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "moderator", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "suspended", "deleted", name="userstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("suspension_reason", sa.String(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("follower_count", sa.Integer(), nullable=False),
+        sa.Column("following_count", sa.Integer(), nullable=False),
+        sa.Column("aura", sa.Integer(), nullable=False),
+        sa.Column("peak_aura", sa.Integer(), nullable=False),
+        sa.Column("week_aura", sa.Integer(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index("uq_users_handle", "users", [sa.literal_column("lower(handle)")], unique=True)
+    op.create_table(
+        "aura_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "vote_received",
+                "comment_received",
+                "like_received",
+                "follow_received",
+                "share_vote",
+                name="aurakind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_aura_events_actor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_aura_events_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_aura_events")),
+    )
+    op.create_index(
+        op.f("ix_aura_events_actor_id_source_id"),
+        "aura_events",
+        ["actor_id", "source_id"],
+        unique=False,
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_aura_events_user_id"), "aura_events", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(
+        op.f("ix_blocks_blocked_id_blocker_id"),
+        "blocks",
+        ["blocked_id", "blocker_id"],
+        unique=False,
+    )
+    op.create_table(
+        "dilemmas",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("tags", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("duration_hours", sa.Integer(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum("public", "unlisted", name="visibility", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open",
+                "closed",
+                "hidden",
+                "deleted",
+                name="dilemmastate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("vote_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("closes_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_dilemmas_author_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dilemmas")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_dilemmas_author_id_idempotency_key")
+        ),
+    )
+    op.create_table(
+        "follows",
+        sa.Column("follower_id", sa.Uuid(), nullable=False),
+        sa.Column("followee_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["followee_id"], ["users.id"], name=op.f("fk_follows_followee_id")),
+        sa.ForeignKeyConstraint(["follower_id"], ["users.id"], name=op.f("fk_follows_follower_id")),
+        sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_follows")),
+    )
+    op.create_index(
+        op.f("ix_follows_followee_id_created_at_follower_id"),
+        "follows",
+        ["followee_id", "created_at", "follower_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_follows_follower_id_created_at_followee_id"),
+        "follows",
+        ["follower_id", "created_at", "followee_id"],
+        unique=False,
+    )
+    op.create_table(
+        "sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("socket_ids", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("push_token", sa.String(), nullable=True),
+        sa.Column("push_platform", sa.String(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sessions")),
+        sa.UniqueConstraint("push_token", name=op.f("uq_sessions_push_token")),
+    )
+    op.create_index(op.f("ix_sessions_expires_at"), "sessions", ["expires_at"], unique=False)
+    op.create_index(op.f("ix_sessions_user_id"), "sessions", ["user_id"], unique=False)
+    op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("parent_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.String(), nullable=False),
+        sa.Column("mentions", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("like_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "visible", "hidden", "deleted", name="commentstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_comments_author_id")),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_comments_dilemma_id")
+        ),
+        sa.ForeignKeyConstraint(["parent_id"], ["comments.id"], name=op.f("fk_comments_parent_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint(
+            "author_id", "idempotency_key", name=op.f("uq_comments_author_id_idempotency_key")
+        ),
+    )
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", "gif", name="mediakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "usage",
+            sa.Enum(
+                "unattached",
+                "dilemma",
+                "message",
+                "avatar",
+                name="mediausage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("dilemma_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("url", sa.String(), nullable=False),
+        sa.Column("thumbnail_url", sa.String(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("duration_sec", sa.Float(), nullable=True),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["dilemma_id"], ["dilemmas.id"], name=op.f("fk_media_dilemma_id")),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_media_uploader_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_dilemma_id"), "media", ["dilemma_id"], unique=False)
+    op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
+    op.create_table(
+        "saves",
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["dilemma_id"], ["dilemmas.id"], name=op.f("fk_saves_dilemma_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saves_user_id")),
+        sa.PrimaryKeyConstraint("dilemma_id", "user_id", name=op.f("pk_saves")),
+    )
+    op.create_table(
+        "share_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column("sharer_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_share_links_dilemma_id")
+        ),
+        sa.ForeignKeyConstraint(["sharer_id"], ["users.id"], name=op.f("fk_share_links_sharer_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_share_links")),
+        sa.UniqueConstraint(
+            "dilemma_id", "sharer_id", name=op.f("uq_share_links_dilemma_id_sharer_id")
+        ),
+    )
+    op.create_table(
+        "comment_likes",
+        sa.Column("comment_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_comment_likes_comment_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_comment_likes_user_id")),
+        sa.PrimaryKeyConstraint("comment_id", "user_id", name=op.f("pk_comment_likes")),
+    )
+    op.create_index(op.f("ix_comment_likes_user_id"), "comment_likes", ["user_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "vote",
+                "comment",
+                "mention",
+                "follow",
+                "like",
+                "message",
+                "rank_up",
+                "dilemma_closed",
+                "outcome",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("dilemma_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("rank", sa.String(), nullable=True),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_notifications_comment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_notifications_dilemma_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+        sa.UniqueConstraint(
+            "user_id", "kind", "ref_id", name=op.f("uq_notifications_user_id_kind_ref_id")
+        ),
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_updated_at_id"),
+        "notifications",
+        ["user_id", "updated_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "options",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.String(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("vote_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_options_dilemma_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_options_media_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_options")),
+        sa.UniqueConstraint("dilemma_id", "position", name=op.f("uq_options_dilemma_id_position")),
+    )
+    op.create_table(
+        "votes",
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("option_id", sa.Uuid(), nullable=False),
+        sa.Column("via_share_id", sa.Uuid(), nullable=True),
+        sa.Column("seconds_after_post", sa.Integer(), nullable=False),
+        sa.Column("voter_age", sa.Integer(), nullable=False),
+        sa.Column(
+            "voter_gender",
+            sa.Enum("woman", "man", "undisclosed", name="gender", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["dilemma_id"], ["dilemmas.id"], name=op.f("fk_votes_dilemma_id")),
+        sa.ForeignKeyConstraint(["option_id"], ["options.id"], name=op.f("fk_votes_option_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_votes_user_id")),
+        sa.ForeignKeyConstraint(
+            ["via_share_id"], ["share_links.id"], name=op.f("fk_votes_via_share_id")
+        ),
+        sa.PrimaryKeyConstraint("dilemma_id", "user_id", name=op.f("pk_votes")),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("votes")
+    op.drop_table("options")
+    op.drop_index(op.f("ix_notifications_user_id_updated_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("NOT is_read"),
+    )
+    op.drop_table("notifications")
+    op.drop_index(op.f("ix_comment_likes_user_id"), table_name="comment_likes")
+    op.drop_table("comment_likes")
+    op.drop_table("share_links")
+    op.drop_table("saves")
+    op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
+    op.drop_index(op.f("ix_media_dilemma_id"), table_name="media")
+    op.drop_table("media")
+    op.drop_table("comments")
+    op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
+    op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
+    op.drop_table("sessions")
+    op.drop_index(op.f("ix_follows_follower_id_created_at_followee_id"), table_name="follows")
+    op.drop_index(op.f("ix_follows_followee_id_created_at_follower_id"), table_name="follows")
+    op.drop_table("follows")
+    op.drop_table("dilemmas")
+    op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
+    op.drop_table("blocks")
+    op.drop_index(op.f("ix_aura_events_user_id"), table_name="aura_events")
+    op.drop_index(
+        op.f("ix_aura_events_actor_id_source_id"),
+        table_name="aura_events",
+        postgresql_where=sa.text("actor_id IS NOT NULL"),
+    )
+    op.drop_table("aura_events")
+    op.drop_index("uq_users_handle", table_name="users")
+    op.drop_table("users")

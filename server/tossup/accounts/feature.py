@@ -1,0 +1,4 @@
+from tossup.accounts.router import router
+from tossup.core.feature import Feature
+
+feature = Feature(routers=[router])

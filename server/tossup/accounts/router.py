@@ -1,0 +1,43 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Request
+from slowapi.util import get_remote_address
+
+from tossup.accounts import onboarding, service
+from tossup.accounts.schemas import Account, AccountUpdate, HandleAvailability, OnboardingRequest
+from tossup.auth.dependencies import ViewerDep
+from tossup.auth.schemas import SessionToken
+from tossup.core.context import ContextDep
+from tossup.users.handles import Handle
+
+router = APIRouter(tags=["accounts"])
+
+
+@router.post("/auth/onboarding", operation_id="createAccount", status_code=201)
+async def create_account(
+    body: OnboardingRequest, request: Request, context: ContextDep
+) -> SessionToken:
+    token = await onboarding.create_account(
+        context, body, client_address=get_remote_address(request)
+    )
+    return SessionToken(token=token)
+
+
+@router.get("/auth/handle-availability", operation_id="getHandleAvailability")
+async def get_handle_availability(
+    handle: Annotated[Handle, Query()], context: ContextDep
+) -> HandleAvailability:
+    is_available = await onboarding.is_handle_available(context, handle)
+    return HandleAvailability(handle=handle, is_available=is_available)
+
+
+@router.get("/account", operation_id="getAccount")
+async def get_account(viewer: ViewerDep, context: ContextDep) -> Account:
+    return await service.get_account(context, viewer.id)
+
+
+@router.patch("/account", operation_id="updateAccount")
+async def update_account(body: AccountUpdate, viewer: ViewerDep, context: ContextDep) -> Account:
+    async with context.begin() as transaction:
+        await service.update_account(transaction, viewer.id, body)
+    return await service.get_account(context, viewer.id)

@@ -1,0 +1,3 @@
+from tossup.core.feature import Feature
+
+feature = Feature()

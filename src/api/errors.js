@@ -2,6 +2,7 @@ import { isAxiosError, isCancel } from 'axios'
 
 const TRANSIENT_CODES = ['offline', 'timeout', 'server_error', 'rate_limited']
 const SESSION_CODES = ['unauthenticated', 'account_suspended']
+const SERVER_FAULT_CODES = ['internal_error', 'service_unavailable']
 const TIMEOUT_AXIOS_CODES = ['ECONNABORTED', 'ETIMEDOUT']
 
 /**
@@ -59,7 +60,7 @@ export function convertHttpError(error) {
 /** Converts the `error` member of a socket acknowledgement to an ApiError. */
 export function convertSocketError(body) {
   return new ApiError({
-    code: body.code === 'internal_error' ? 'server_error' : body.code,
+    code: SERVER_FAULT_CODES.includes(body.code) ? 'server_error' : body.code,
     fields: body.fields,
     retryAfterSeconds: body.retryAfterSeconds,
     body,

@@ -13,9 +13,11 @@ function translateRetryDelay(seconds) {
 
 /** Returns the sentence that explains `error` to the user, chosen by its `code`. */
 export function translateError(error) {
-  const message = i18n.t([`errors:codes.${error?.code}`, 'errors:unknown'])
-  if (error?.code !== 'rate_limited') return message
+  if (error?.code !== 'rate_limited') {
+    return i18n.t([`errors:codes.${error?.code}`, 'errors:unknown'])
+  }
 
+  const message = i18n.t([`errors:limits.${error.body?.limit}`, 'errors:codes.rate_limited'])
   const advice = error.retryAfterSeconds
     ? translateRetryDelay(Math.ceil(error.retryAfterSeconds))
     : i18n.t('errors:retryIn.unknown')

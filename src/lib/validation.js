@@ -17,26 +17,30 @@ export function getFieldLimits(schemaName, field) {
 function validateText(value, { required, minLength, maxLength, pattern, format }) {
   const text = format === 'password' ? value : normalizeText(value)
   const length = [...text].length
-  if (length === 0) return required ? { code: 'required' } : null
-  if (length < minLength) return { code: 'too_short', limit: minLength }
-  if (length > maxLength) return { code: 'too_long', limit: maxLength }
+  if (length === 0) return required ? { code: 'missing' } : null
+  if (length < minLength) return { code: 'string_too_short', limit: minLength }
+  if (length > maxLength) return { code: 'string_too_long', limit: maxLength }
   if (format === 'email' && !EMAIL_PATTERN.test(text)) return { code: 'invalid_email' }
-  if (pattern && !new RegExp(pattern, 'u').test(text)) return { code: 'invalid_format' }
+  if (pattern && !new RegExp(pattern, 'u').test(text)) return { code: 'string_pattern_mismatch' }
   return null
 }
 
 function validateList({ length }, { minItems, maxItems }) {
-  if (length < minItems) return { code: 'too_few', limit: minItems }
-  if (length > maxItems) return { code: 'too_many', limit: maxItems }
+  if (length < minItems) return { code: 'too_short', limit: minItems }
+  if (length > maxItems) return { code: 'too_long', limit: maxItems }
   return null
 }
 
-/** @returns {{ code: string, limit?: number } | null} The first limit that `value` breaks. */
+/**
+ * Returns the first limit that `value` breaks, under the code that the server's 422 uses for it.
+ *
+ * @returns {{ code: string, limit?: number } | null}
+ */
 export function validateField(schemaName, field, value) {
   const limits = getFieldLimits(schemaName, field)
   if (typeof value === 'string') return validateText(value, limits)
   if (Array.isArray(value)) return validateList(value, limits)
-  return value == null && limits.required ? { code: 'required' } : null
+  return value == null && limits.required ? { code: 'missing' } : null
 }
 
 /** Returns the errors of `values` by field name. Values that the schema lacks are not checked. */

@@ -10,7 +10,6 @@ import { usePreference } from '../../hooks/usePreference'
 import { ServicesContext } from '../../hooks/useServices'
 import { createStore } from '../../store'
 import { DesignProvider } from '../ui/DesignProvider'
-import { RenderErrorBoundary } from './RenderErrorBoundary'
 import { SessionProvider } from './SessionProvider'
 
 /** The providers that read the store. The splash screen stays until the session is restored. */
@@ -23,7 +22,7 @@ function StoreConsumers({ children }) {
   return (
     <SessionProvider>
       <DesignProvider appearance={appearance} language={language}>
-        <RenderErrorBoundary>{children}</RenderErrorBoundary>
+        {children}
       </DesignProvider>
     </SessionProvider>
   )

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '../../constants/theme'
+import { Text } from '../ui/Text'
+
+/**
+ * A label and a hint or error around a control that is not a text input.
+ *
+ * @param {object} props
+ * @param {string} [props.label]
+ * @param {string} [props.hint]
+ * @param {string} [props.error] Replaces `hint`.
+ * @param {import('react').ReactNode} props.children
+ */
+export function FieldGroup({ label, hint, error, children }) {
+  return (
+    <View style={styles.group}>
+      {Boolean(label) && (
+        <Text variant="captionStrong" color="textSecondary" style={styles.text}>
+          {label}
+        </Text>
+      )}
+      {children}
+      {Boolean(error || hint) && (
+        <Text
+          variant="caption"
+          color={error ? 'error' : 'textSecondary'}
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          style={styles.text}
+        >
+          {error || hint}
+        </Text>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.xs },
+  text: { paddingHorizontal: spacing.xs },
+})

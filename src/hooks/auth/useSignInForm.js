@@ -1,0 +1,12 @@
+import { useApiForm } from '../forms/useApiForm'
+import { useSession } from '../session/useSession'
+
+export function useSignInForm() {
+  const { startSession } = useSession()
+  return useApiForm({
+    schemaName: 'SignInRequest',
+    defaultValues: { email: '', password: '' },
+    request: (api, values) => api.signIn(null, values),
+    onSuccess: startSession,
+  })
+}

@@ -1,0 +1,59 @@
+import { useEventListener } from 'expo'
+import { useVideoPlayer, VideoView } from 'expo-video'
+import { useEffect } from 'react'
+import { StyleSheet } from 'react-native'
+
+const TIME_UPDATE_INTERVAL_SECONDS = 0.25
+
+/** expo-video's player is a native object that is controlled by assigning to its properties. */
+const configurePlayer = (player, properties) => Object.assign(player, properties)
+
+/**
+ * Holds a native player and keeps it equal to `playback`.
+ *
+ * @param {object} props
+ * @param {string} props.uri
+ * @param {ReturnType<typeof import('../../hooks/media/useVideoPlayback').useVideoPlayback>} props.playback
+ */
+export function VideoSurface({ uri, playback }) {
+  const { isPlaying, isMuted, seekRequest } = playback
+  const player = useVideoPlayer(uri, (newPlayer) =>
+    configurePlayer(newPlayer, { timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SECONDS }),
+  )
+
+  useEffect(() => {
+    configurePlayer(player, { currentTime: seekRequest.positionSec })
+  }, [player, seekRequest])
+  useEffect(() => {
+    configurePlayer(player, { muted: isMuted })
+  }, [player, isMuted])
+  useEffect(() => {
+    if (isPlaying) player.play()
+    else player.pause()
+  }, [player, isPlaying])
+
+  useEventListener(player, 'timeUpdate', (event) => playback.handleTimeUpdate(event.currentTime))
+  useEventListener(player, 'statusChange', (event) => playback.handleStatusChange(event.status))
+  useEventListener(player, 'playToEnd', playback.handleEnd)
+  useEventListener(player, 'playingChange', (event) => {
+    // The system pauses a ready player for a call, unplugged headphones or the background.
+    const wasInterrupted = !event.isPlaying && !player.playing && player.status === 'readyToPlay'
+    if (wasInterrupted) playback.pause()
+  })
+
+  return (
+    <VideoView
+      player={player}
+      nativeControls={false}
+      contentFit="contain"
+      playsInline
+      // Android cannot clip its default surface type to rounded corners.
+      surfaceType="textureView"
+      style={styles.video}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  video: { position: 'absolute', width: '100%', height: '100%' },
+})

@@ -105,6 +105,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("direct", "group", name="conversationkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("name", sa.String(), nullable=True),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("direct_key", sa.String(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_conversations_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint("direct_key", name=op.f("uq_conversations_direct_key")),
+    )
+    op.create_table(
         "dilemmas",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
@@ -160,6 +178,13 @@ def upgrade() -> None:
         "follows",
         ["follower_id", "created_at", "followee_id"],
         unique=False,
+    )
+    op.create_table(
+        "presences",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_seen_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_presences_user_id")),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_presences")),
     )
     op.create_table(
         "sessions",
@@ -242,6 +267,35 @@ def upgrade() -> None:
     op.create_index(op.f("ix_media_dilemma_id"), "media", ["dilemma_id"], unique=False)
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
+        "memberships",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "request", "active", "left", name="membershipstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("joined_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("joined_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("last_activity_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_memberships_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(["peer_id"], ["users.id"], name=op.f("fk_memberships_peer_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_memberships_user_id")),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_memberships")),
+    )
+    op.create_index(
+        op.f("ix_memberships_user_id_state_last_activity_at_conversation_id"),
+        "memberships",
+        ["user_id", "state", "last_activity_at", "conversation_id"],
+        unique=False,
+    )
+    op.create_table(
         "saves",
         sa.Column("dilemma_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -277,6 +331,57 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("comment_id", "user_id", name=op.f("pk_comment_likes")),
     )
     op.create_index(op.f("ix_comment_likes_user_id"), "comment_likes", ["user_id"], unique=False)
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("quoted_id", sa.Uuid(), nullable=True),
+        sa.Column("dilemma_id", sa.Uuid(), nullable=True),
+        sa.Column("share_id", sa.Uuid(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("deleted_for_all", sa.Boolean(), nullable=False),
+        sa.Column("is_hidden", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"], ["conversations.id"], name=op.f("fk_messages_conversation_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_messages_dilemma_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["media_id"], ["media.id"], name=op.f("fk_messages_media_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["quoted_id"], ["messages.id"], name=op.f("fk_messages_quoted_id")),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id")),
+        sa.ForeignKeyConstraint(
+            ["share_id"], ["share_links.id"], name=op.f("fk_messages_share_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+        sa.UniqueConstraint(
+            "sender_id", "idempotency_key", name=op.f("uq_messages_sender_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_conversation_id_version"),
+        "messages",
+        ["conversation_id", "version"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_messages_media_id"),
+        "messages",
+        ["media_id"],
+        unique=False,
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -351,6 +456,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("dilemma_id", "position", name=op.f("uq_options_dilemma_id_position")),
     )
     op.create_table(
+        "reactions",
+        sa.Column("message_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("emoji", sa.String(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_reactions_message_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_reactions_user_id")),
+        sa.PrimaryKeyConstraint("message_id", "user_id", name=op.f("pk_reactions")),
+    )
+    op.create_index(op.f("ix_reactions_user_id"), "reactions", ["user_id"], unique=False)
+    op.create_table(
         "votes",
         sa.Column("dilemma_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -376,6 +494,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("votes")
+    op.drop_index(op.f("ix_reactions_user_id"), table_name="reactions")
+    op.drop_table("reactions")
     op.drop_table("options")
     op.drop_index(op.f("ix_notifications_user_id_updated_at_id"), table_name="notifications")
     op.drop_index(
@@ -384,10 +504,22 @@ def downgrade() -> None:
         postgresql_where=sa.text("NOT is_read"),
     )
     op.drop_table("notifications")
+    op.drop_index(
+        op.f("ix_messages_media_id"),
+        table_name="messages",
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_messages_conversation_id_version"), table_name="messages")
+    op.drop_table("messages")
     op.drop_index(op.f("ix_comment_likes_user_id"), table_name="comment_likes")
     op.drop_table("comment_likes")
     op.drop_table("share_links")
     op.drop_table("saves")
+    op.drop_index(
+        op.f("ix_memberships_user_id_state_last_activity_at_conversation_id"),
+        table_name="memberships",
+    )
+    op.drop_table("memberships")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
     op.drop_index(op.f("ix_media_dilemma_id"), table_name="media")
     op.drop_table("media")
@@ -395,10 +527,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")
+    op.drop_table("presences")
     op.drop_index(op.f("ix_follows_follower_id_created_at_followee_id"), table_name="follows")
     op.drop_index(op.f("ix_follows_followee_id_created_at_follower_id"), table_name="follows")
     op.drop_table("follows")
     op.drop_table("dilemmas")
+    op.drop_table("conversations")
     op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_aura_events_user_id"), table_name="aura_events")

@@ -42,7 +42,8 @@ def create_dev_router(
         return Health(server_time=clock.get_time())
 
     @router.get("/pushes")
-    async def list_pushes() -> list[dict[str, Any]]:
+    async def list_pushes(context: ContextDep) -> list[dict[str, Any]]:
+        await context.runtime.wait_for_background_tasks()
         return [
             {"userId": user_id, "payload": asdict(payload)}
             for user_id, payload in push_gateway.pushes

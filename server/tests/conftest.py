@@ -103,8 +103,8 @@ def create_user(app, runtime, password_hash):
             }
             user = User(handle=handle, **defaults | columns)
             await transaction.add(user)
-            token = await create_session(transaction, user.id)
-        return ApiUser(app, user=user, token=token)
+            session = await create_session(transaction, user.id)
+        return ApiUser(app, user=user, token=session.token)
 
     return create
 

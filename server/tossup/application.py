@@ -15,6 +15,7 @@ from tossup.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from tossup.core.jobs import run_job_periodically
 from tossup.core.openapi import add_socket_events
 from tossup.core.runtime import Runtime, Services
+from tossup.core.server_time import ServerTimeMiddleware
 from tossup.core.settings import Settings
 from tossup.features import FEATURES, MINUTE_JOBS
 
@@ -45,9 +46,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         version="1.0.0",
         responses=ERROR_RESPONSES,
         lifespan=_manage_lifespan,
-        # Both documentation pages load their scripts from a third party.
-        docs_url=None,
-        redoc_url=None,
+        # The documentation page loads its scripts from a third party.
+        docs=None,
     )
     runtime = app.state.runtime = Runtime(settings, services)
 
@@ -58,6 +58,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             app.include_router(router)
     app.include_router(health.router)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=max_bytes_by_path)
+    app.add_middleware(ServerTimeMiddleware, clock=services.clock)
     add_error_handlers(app)
 
     SocketDispatcher(runtime, FEATURES).register_handlers()

@@ -33,11 +33,19 @@ NOW = bindparam("now", type_=DateTime(timezone=True))
 def is_blocked_between(first_user_id: Any, second_user_id: Any) -> ColumnElement[bool]:
     """Either user has blocked the other."""
     block = aliased(Block)
-    return exists().where(
-        or_(
-            and_(col(block.blocker_id) == first_user_id, col(block.blocked_id) == second_user_id),
-            and_(col(block.blocker_id) == second_user_id, col(block.blocked_id) == first_user_id),
+    return (
+        exists()
+        .where(
+            or_(
+                and_(
+                    col(block.blocker_id) == first_user_id, col(block.blocked_id) == second_user_id
+                ),
+                and_(
+                    col(block.blocker_id) == second_user_id, col(block.blocked_id) == first_user_id
+                ),
+            )
         )
+        .correlate_except(block)
     )
 
 
@@ -77,7 +85,11 @@ def is_dilemma_listed(dilemma: type[Dilemma], author: type[User]) -> ColumnEleme
     return and_(is_public, is_dilemma_visible(dilemma, author))
 
 
+def is_comment_published(comment: type[Comment]) -> ColumnElement[bool]:
+    """Neither hidden nor deleted."""
+    return col(comment.state) == inline_constant(CommentState.VISIBLE)
+
+
 def is_comment_visible(comment: type[Comment], author: type[User]) -> ColumnElement[bool]:
     """The viewer may read `comment`, provided that its dilemma is visible."""
-    is_published = col(comment.state) == inline_constant(CommentState.VISIBLE)
-    return and_(is_published, is_user_visible(author))
+    return and_(is_comment_published(comment), is_user_visible(author))

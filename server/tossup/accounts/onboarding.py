@@ -9,6 +9,7 @@ from sqlalchemy.exc import IntegrityError
 from tossup.accounts.errors import EmailTakenError, HandleTakenError, UnderageError
 from tossup.accounts.schemas import OnboardingRequest
 from tossup.auth.passwords import hash_password
+from tossup.auth.schemas import SessionToken
 from tossup.auth.sessions import create_session
 from tossup.core.context import Context
 from tossup.core.errors import create_field_error
@@ -29,8 +30,9 @@ async def is_handle_available(context: Context, handle: str) -> bool:
     return bool(result.scalar_one())
 
 
-async def create_account(context: Context, body: OnboardingRequest, *, client_address: str) -> str:
-    """Create the user and return a token."""
+async def create_account(
+    context: Context, body: OnboardingRequest, *, client_address: str
+) -> SessionToken:
     _check_birth_date(body.birth_date, today=context.now.date())
     quota = RateLimitItemPerHour(context.runtime.settings.signups_per_hour)
     await context.runtime.rate_limiter.consume(RateLimit("sign_ups", quota), client_address)

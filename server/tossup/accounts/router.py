@@ -17,10 +17,9 @@ router = APIRouter(tags=["accounts"])
 async def create_account(
     body: OnboardingRequest, request: Request, context: ContextDep
 ) -> SessionToken:
-    token = await onboarding.create_account(
+    return await onboarding.create_account(
         context, body, client_address=get_remote_address(request)
     )
-    return SessionToken(token=token)
 
 
 @router.get("/auth/handle-availability", operation_id="getHandleAvailability")

@@ -11,8 +11,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.post("/signin", operation_id="signIn")
 async def sign_in(body: SignInRequest, context: ContextDep) -> SessionToken:
-    token = await service.sign_in(context, email=body.email, password=body.password)
-    return SessionToken(token=token)
+    return await service.sign_in(context, email=body.email, password=body.password)
 
 
 @router.post("/signout", operation_id="signOut", status_code=204)

@@ -1,4 +1,5 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, EmailStr, Field
 
@@ -16,3 +17,4 @@ class SignInRequest(Schema):
 
 class SessionToken(Schema):
     token: str
+    account_id: UUID

@@ -6,6 +6,7 @@ from sqlmodel import col
 
 from tossup.auth.errors import InvalidCredentialsError
 from tossup.auth.passwords import verify_password
+from tossup.auth.schemas import SessionToken
 from tossup.auth.sessions import create_session
 from tossup.core.context import Context
 from tossup.core.rate_limits import RateLimit
@@ -14,7 +15,7 @@ from tossup.models.users import User
 FAILED_SIGN_IN_LIMIT = RateLimit("failed_sign_ins", parse("10 per 15 minutes"))
 
 
-async def sign_in(context: Context, *, email: str, password: str) -> str:
+async def sign_in(context: Context, *, email: str, password: str) -> SessionToken:
     """Return a new token. A suspended user gets one too, to export or delete the account."""
     rate_limiter = context.runtime.rate_limiter
     await rate_limiter.check(FAILED_SIGN_IN_LIMIT, email)

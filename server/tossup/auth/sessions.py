@@ -10,6 +10,7 @@ from sqlmodel import col
 
 from tossup.access.predicates import NOW
 from tossup.auth.errors import AccountSuspendedError
+from tossup.auth.schemas import SessionToken
 from tossup.auth.tokens import SESSION_LIFETIME, encode_token
 from tossup.core.context import Context, Transaction
 from tossup.core.errors import UnauthenticatedError
@@ -43,13 +44,13 @@ _SELECT_VIEWER = (
 )
 
 
-async def create_session(transaction: Transaction, user_id: UUID) -> str:
-    """Store a session and return its token."""
+async def create_session(transaction: Transaction, user_id: UUID) -> SessionToken:
     session = AuthSession(
         user_id=user_id, created_at=transaction.now, expires_at=transaction.now + SESSION_LIFETIME
     )
     await transaction.add(session)
-    return encode_token(transaction.runtime.settings, session.id)
+    token = encode_token(transaction.runtime.settings, session.id)
+    return SessionToken(token=token, account_id=user_id)
 
 
 async def load_viewer(

@@ -12,16 +12,16 @@ from uuid import UUID
 
 from fastapi import Query
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import DateTime, Row, Select, Uuid, bindparam, literal_column, tuple_
+from sqlalchemy import DateTime, Row, Uuid, bindparam, literal_column, tuple_
 
 from tossup.core.errors import create_field_error
 from tossup.core.schemas import Schema
+from tossup.core.sql import AnySelect
 
 PAGE_SIZE = 20
 
 ItemT = TypeVar("ItemT", bound=Schema)
 KeyT = TypeVar("KeyT")
-SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 
 CursorQuery = Annotated[
     str | None, Query(max_length=500, description="`nextCursor` of the previous page")
@@ -68,7 +68,7 @@ _TIME_CURSOR = CursorCodec[tuple[datetime, UUID]](TypeAdapter(tuple[AwareDatetim
 _FIRST_PAGE_KEY = (datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
 
 
-def paginate_newest_first(statement: SelectT, time_column: Any, id_column: Any) -> SelectT:
+def paginate_newest_first(statement: AnySelect, time_column: Any, id_column: Any) -> AnySelect:
     """Page `statement` by descending time and id.
 
     Execute the result with `parse_time_cursor`'s parameters, and pass `build_time_cursor` to
@@ -78,7 +78,7 @@ def paginate_newest_first(statement: SelectT, time_column: Any, id_column: Any) 
         bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
     )
     return (
-        statement.add_columns(time_column.label("page_time"), id_column.label("page_id"))  # type: ignore[return-value]
+        statement.add_columns(time_column.label("page_time"), id_column.label("page_id"))
         .where(tuple_(time_column, id_column) < cursor_key)
         .order_by(time_column.desc(), id_column.desc())
         .limit(literal_column(str(PAGE_SIZE + 1)))

@@ -1,10 +1,12 @@
 """SQL expression helpers."""
 
 from enum import StrEnum
-from typing import Any
+from typing import Any, TypeAlias
 
-from sqlalchemy import JSON, ColumnElement, String, func, literal_column
+from sqlalchemy import JSON, ColumnElement, Select, String, func, literal_column
 from sqlalchemy.exc import IntegrityError
+
+AnySelect: TypeAlias = Select[*tuple[Any, ...]]
 
 
 def inline_constant(constant: StrEnum) -> ColumnElement[str]:

@@ -39,6 +39,7 @@ class Notification(SQLModel, table=True):
     """The actor of the latest event. Null for votes, which are secret."""
     dilemma_id: UUID | None = Field(default=None, foreign_key="dilemmas.id")
     comment_id: UUID | None = Field(default=None, foreign_key="comments.id")
+    option_id: UUID | None = None
     rank: str | None = None
     event_count: int = 1
     """The number of events since the row was last read."""

@@ -58,8 +58,6 @@ class User(SQLModel, table=True):
     follower_count: int = 0
     following_count: int = 0
     aura: int = 0
-    peak_aura: int = 0
-    """The highest `aura` so far. A rank is announced when this value first reaches it."""
     week_aura: int = 0
     """The sum of the ledger entries in the week that starts on `week_start`."""
     week_start: date | None = None

@@ -34,5 +34,5 @@ def build_rank_column(aura_column: Any) -> ColumnElement[str]:
         *(
             (aura_column >= literal_column(str(threshold)), inline_constant(rank))
             for rank, threshold in reversed(RANK_THRESHOLDS.items())
-        )
+        ),
     )

@@ -1,0 +1,149 @@
+"""The only writer of Aura: each change is a ledger entry and an equal change of the total."""
+
+from dataclasses import dataclass
+from typing import Any
+from uuid import NAMESPACE_OID, UUID, uuid5
+
+from sqlalchemy import Date, Integer, String, Uuid, bindparam, case, func, insert, select, update
+from sqlmodel import col
+
+from tossup.access.predicates import NOW
+from tossup.aura.weeks import get_week_start
+from tossup.core.context import Transaction
+from tossup.models.aura import AuraEvent, AuraKind
+from tossup.models.notifications import NotificationKind
+from tossup.models.users import User
+from tossup.notifications.service import notify_users
+from tossup.users.locks import lock_users
+from tossup.users.ranks import RANK_THRESHOLDS
+
+POINTS_BY_KIND = {
+    AuraKind.VOTE_RECEIVED: 1,
+    AuraKind.COMMENT_RECEIVED: 2,
+    AuraKind.LIKE_RECEIVED: 1,
+    AuraKind.FOLLOW_RECEIVED: 5,
+    AuraKind.SHARE_VOTE: 3,
+}
+
+
+@dataclass(frozen=True)
+class AuraAward:
+    user_id: UUID
+    kind: AuraKind
+    source_id: UUID
+    actor_id: UUID | None = None
+    """An award with an actor is held at most once. Votes are secret and final, and have none."""
+
+
+_USER_ID = bindparam("entry_user_id", type_=Uuid)
+_KIND = bindparam("entry_kind", type_=String)
+_SOURCE_ID = bindparam("entry_source_id", type_=Uuid)
+_ACTOR_ID = bindparam("entry_actor_id", type_=Uuid)
+_POINTS = bindparam("entry_points", type_=Integer)
+_WEEK_START = bindparam("entry_week_start", type_=Date)
+
+_SUM_AWARD_POINTS = select(func.sum(AuraEvent.points)).where(
+    col(AuraEvent.actor_id) == _ACTOR_ID,
+    col(AuraEvent.source_id) == _SOURCE_ID,
+    col(AuraEvent.kind) == _KIND,
+)
+_insert_entry = insert(AuraEvent).values(
+    id=func.gen_random_uuid(),
+    user_id=_USER_ID,
+    kind=_KIND,
+    points=_POINTS,
+    source_id=_SOURCE_ID,
+    actor_id=_ACTOR_ID,
+    created_at=NOW,
+)
+_APPEND_ENTRY = (
+    update(User)
+    .add_cte(_insert_entry.cte("entry"))
+    .where(col(User.id) == _USER_ID)
+    .values(
+        aura=col(User.aura) + _POINTS,
+        week_aura=case(
+            (col(User.week_start) == _WEEK_START, col(User.week_aura) + _POINTS),
+            (col(User.week_start) > _WEEK_START, col(User.week_aura)),
+            else_=_POINTS,
+        ),
+        week_start=func.greatest(User.week_start, _WEEK_START),
+    )
+    .returning(col(User.aura))
+)
+
+
+async def award_aura(transaction: Transaction, *awards: AuraAward) -> list[AuraAward]:
+    """Grant the awards that are not held, and return those granted for the first time ever."""
+    first_awards = []
+    totals = []
+    for award in await _prepare_awards(transaction, awards):
+        held_points = await _sum_award_points(transaction, award)
+        if held_points is None:
+            first_awards.append(award)
+        if not held_points:
+            total = await _append_entry(transaction, award, POINTS_BY_KIND[award.kind])
+            totals.append((award, total))
+    for award, total in totals:
+        await _notify_rank_up(transaction, award, total)
+    return first_awards
+
+
+async def reverse_aura(transaction: Transaction, *awards: AuraAward) -> None:
+    """Append the negative entry of each award that is held."""
+    for award in await _prepare_awards(transaction, awards):
+        if held_points := await _sum_award_points(transaction, award):
+            await _append_entry(transaction, award, -held_points)
+
+
+async def _prepare_awards(
+    transaction: Transaction, awards: tuple[AuraAward, ...]
+) -> list[AuraAward]:
+    """Drop self-actions, sort into lock order, and serialize the check for a held award."""
+    prepared_awards = sorted(
+        (award for award in awards if award.actor_id != award.user_id),
+        key=lambda award: award.user_id,
+    )
+    if any(award.actor_id for award in prepared_awards):
+        await lock_users(transaction, *(award.user_id for award in prepared_awards))
+    return prepared_awards
+
+
+def _build_parameters(award: AuraAward) -> dict[str, Any]:
+    return {
+        "entry_user_id": award.user_id,
+        "entry_kind": award.kind.value,
+        "entry_source_id": award.source_id,
+        "entry_actor_id": award.actor_id,
+    }
+
+
+async def _sum_award_points(transaction: Transaction, award: AuraAward) -> int | None:
+    """Return None if `award` was never granted, and 0 if it was reversed."""
+    if award.actor_id is None:
+        return None
+    return (await transaction.execute(_SUM_AWARD_POINTS, _build_parameters(award))).scalar()
+
+
+async def _append_entry(transaction: Transaction, award: AuraAward, points: int) -> int:
+    """Return the user's new total."""
+    parameters = _build_parameters(award) | {
+        "entry_points": points,
+        "entry_week_start": get_week_start(transaction.now),
+        "now": transaction.now,
+    }
+    return int((await transaction.execute(_APPEND_ENTRY, parameters)).scalar_one())
+
+
+async def _notify_rank_up(transaction: Transaction, award: AuraAward, total: int) -> None:
+    previous_total = total - POINTS_BY_KIND[award.kind]
+    for rank, threshold in RANK_THRESHOLDS.items():
+        if previous_total < threshold <= total:
+            await notify_users(
+                transaction,
+                user_ids=[award.user_id],
+                kind=NotificationKind.RANK_UP,
+                # One ref_id per rank, so that regaining a rank does not notify again.
+                ref_id=uuid5(NAMESPACE_OID, rank),
+                rank=rank,
+            )

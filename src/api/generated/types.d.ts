@@ -96,6 +96,34 @@ declare namespace Components {
             ] | null;
         }
         /**
+         * AuraKind
+         */
+        export type AuraKind = "vote_received" | "comment_received" | "like_received" | "follow_received" | "share_vote";
+        /**
+         * AuraRules
+         */
+        export interface AuraRules {
+            /**
+             * Sources
+             */
+            sources: /* AuraSource */ AuraSource[];
+            /**
+             * Ranks
+             * Lowest first
+             */
+            ranks: /* RankThreshold */ RankThreshold[];
+        }
+        /**
+         * AuraSource
+         */
+        export interface AuraSource {
+            kind: /* AuraKind */ AuraKind;
+            /**
+             * Points
+             */
+            points: number;
+        }
+        /**
          * ErrorResponse
          */
         export interface ErrorResponse {
@@ -149,6 +177,37 @@ declare namespace Components {
             serverTime: string; // date-time
         }
         /**
+         * Ladder
+         */
+        export interface Ladder {
+            /**
+             * Items
+             * The top 100 among users with positive Aura
+             */
+            items: /* LadderEntry */ LadderEntry[];
+            viewerEntry: /* LadderEntry */ LadderEntry;
+        }
+        /**
+         * LadderEntry
+         */
+        export interface LadderEntry {
+            /**
+             * Position
+             * Equal Aura shares a position
+             */
+            position: number;
+            /**
+             * Aura
+             * The Aura of the requested period
+             */
+            aura: number;
+            user: /* UserSummary */ UserSummary;
+        }
+        /**
+         * LadderPeriod
+         */
+        export type LadderPeriod = "week" | "all_time";
+        /**
          * Locale
          */
         export type Locale = "en" | "es";
@@ -156,6 +215,83 @@ declare namespace Components {
          * NotificationKind
          */
         export type NotificationKind = "vote" | "comment" | "mention" | "follow" | "like" | "message" | "rank_up" | "dilemma_closed" | "outcome";
+        /**
+         * NotificationPublic
+         */
+        export interface NotificationPublic {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            kind: /* NotificationKind */ NotificationKind;
+            /**
+             * Refid
+             * For `message`, the conversation
+             */
+            refId: string; // uuid
+            /**
+             * The actor of the latest event; never a voter
+             */
+            actor: /* The actor of the latest event; never a voter */ /* UserSummary */ UserSummary | null;
+            /**
+             * Count
+             * For `vote`, the dilemma's votes; otherwise the events that this row groups
+             */
+            count: number;
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: /* Dilemmaid */ string /* uuid */ | null;
+            /**
+             * Dilemmatext
+             */
+            dilemmaText: /* Dilemmatext */ string | null;
+            /**
+             * Isowndilemma
+             */
+            isOwnDilemma: boolean;
+            /**
+             * Commentid
+             */
+            commentId: /* Commentid */ string /* uuid */ | null;
+            /**
+             * Commenttext
+             */
+            commentText: /* Commenttext */ string | null;
+            /**
+             * Isreply
+             * The comment replies to another comment
+             */
+            isReply: boolean;
+            /**
+             * Optionlabel
+             * For `dilemma_closed`, the sole leader, if any; for `outcome`, the choice
+             */
+            optionLabel: /**
+             * Optionlabel
+             * For `dilemma_closed`, the sole leader, if any; for `outcome`, the choice
+             */
+            string | null;
+            rank: /* Rank */ Rank | null;
+            /**
+             * Read
+             */
+            read: boolean;
+            /**
+             * Updatedat
+             */
+            updatedAt: string; // date-time
+        }
+        /**
+         * NotificationReadRequest
+         */
+        export interface NotificationReadRequest {
+            /**
+             * Until
+             * `updatedAt` of the newest notification on screen
+             */
+            until: string; // date-time
+        }
         /**
          * OnboardingRequest
          */
@@ -184,9 +320,45 @@ declare namespace Components {
             locale?: /* Locale */ Locale;
         }
         /**
+         * Page[NotificationPublic]
+         */
+        export interface PageNotificationPublic {
+            /**
+             * Items
+             */
+            items: /* NotificationPublic */ NotificationPublic[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * PushTokenRegistration
+         */
+        export interface PushTokenRegistration {
+            /**
+             * Token
+             */
+            token: string;
+            /**
+             * Platform
+             */
+            platform: "ios" | "android";
+        }
+        /**
          * Rank
          */
         export type Rank = "unknown" | "noticed" | "known" | "respected" | "influential" | "legendary" | "mythic";
+        /**
+         * RankThreshold
+         */
+        export interface RankThreshold {
+            rank: /* Rank */ Rank;
+            /**
+             * Minimumaura
+             */
+            minimumAura: number;
+        }
         /**
          * Role
          */
@@ -199,6 +371,10 @@ declare namespace Components {
              * Token
              */
             token: string;
+            /**
+             * Accountid
+             */
+            accountId: string; // uuid
         }
         /**
          * SignInRequest
@@ -213,9 +389,48 @@ declare namespace Components {
              */
             password: string;
         }
+        /**
+         * UnreadNotificationCount
+         */
+        export interface UnreadNotificationCount {
+            /**
+             * Count
+             * At most 100
+             */
+            count: number;
+        }
+        /**
+         * UserSummary
+         */
+        export interface UserSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Handle
+             */
+            handle: string;
+            /**
+             * Displayname
+             */
+            displayName: string;
+            /**
+             * Avatarurl
+             */
+            avatarUrl: /* Avatarurl */ string | null;
+            rank: /* Rank */ Rank;
+        }
     }
 }
 declare namespace Paths {
+    namespace CountUnreadNotifications {
+        namespace Responses {
+            export type $200 = /* UnreadNotificationCount */ Components.Schemas.UnreadNotificationCount;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace CreateAccount {
         export type RequestBody = /* OnboardingRequest */ Components.Schemas.OnboardingRequest;
         namespace Responses {
@@ -227,6 +442,13 @@ declare namespace Paths {
     namespace GetAccount {
         namespace Responses {
             export type $200 = /* Account */ Components.Schemas.Account;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetAuraRules {
+        namespace Responses {
+            export type $200 = /* AuraRules */ Components.Schemas.AuraRules;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -250,6 +472,62 @@ declare namespace Paths {
     namespace GetHealth {
         namespace Responses {
             export type $200 = /* Health */ Components.Schemas.Health;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetLadder {
+        namespace Parameters {
+            export type Period = /* LadderPeriod */ Components.Schemas.LadderPeriod;
+        }
+        export interface QueryParameters {
+            period?: Parameters.Period;
+        }
+        namespace Responses {
+            export type $200 = /* Ladder */ Components.Schemas.Ladder;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListNotifications {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[NotificationPublic] */ Components.Schemas.PageNotificationPublic;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace MarkNotificationsRead {
+        export type RequestBody = /* NotificationReadRequest */ Components.Schemas.NotificationReadRequest;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace RegisterPushToken {
+        export type RequestBody = /* PushTokenRegistration */ Components.Schemas.PushTokenRegistration;
+        namespace Responses {
+            export interface $204 {
+            }
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -286,6 +564,56 @@ declare namespace Paths {
 
 
 export interface OperationMethods {
+  /**
+   * listNotifications - List Notifications
+   */
+  'listNotifications'(
+    parameters?: Parameters<Paths.ListNotifications.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListNotifications.Responses.$200>
+  /**
+   * countUnreadNotifications - Count Unread Notifications
+   */
+  'countUnreadNotifications'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CountUnreadNotifications.Responses.$200>
+  /**
+   * markNotificationsRead - Mark Notifications Read
+   */
+  'markNotificationsRead'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.MarkNotificationsRead.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkNotificationsRead.Responses.$204>
+  /**
+   * registerPushToken - Register Push Token
+   * 
+   * Sign-out, or any other revocation of the session, drops the token.
+   */
+  'registerPushToken'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.RegisterPushToken.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RegisterPushToken.Responses.$204>
+  /**
+   * getLadder - Get Ladder
+   */
+  'getLadder'(
+    parameters?: Parameters<Paths.GetLadder.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetLadder.Responses.$200>
+  /**
+   * getAuraRules - Get Aura Rules
+   */
+  'getAuraRules'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetAuraRules.Responses.$200>
   /**
    * createAccount - Create Account
    */
@@ -345,6 +673,68 @@ export interface OperationMethods {
 }
 
 export interface PathsDictionary {
+  ['/notifications']: {
+    /**
+     * listNotifications - List Notifications
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListNotifications.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListNotifications.Responses.$200>
+  }
+  ['/notifications/unread-count']: {
+    /**
+     * countUnreadNotifications - Count Unread Notifications
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CountUnreadNotifications.Responses.$200>
+  }
+  ['/notifications/read']: {
+    /**
+     * markNotificationsRead - Mark Notifications Read
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.MarkNotificationsRead.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkNotificationsRead.Responses.$204>
+  }
+  ['/notifications/push-token']: {
+    /**
+     * registerPushToken - Register Push Token
+     * 
+     * Sign-out, or any other revocation of the session, drops the token.
+     */
+    'put'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.RegisterPushToken.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RegisterPushToken.Responses.$204>
+  }
+  ['/ladder']: {
+    /**
+     * getLadder - Get Ladder
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetLadder.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetLadder.Responses.$200>
+  }
+  ['/aura/rules']: {
+    /**
+     * getAuraRules - Get Aura Rules
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetAuraRules.Responses.$200>
+  }
   ['/auth/onboarding']: {
     /**
      * createAccount - Create Account
@@ -420,14 +810,27 @@ export type Client = OpenAPIClient<OperationMethods, PathsDictionary>
 
 export type Account = Components.Schemas.Account;
 export type AccountUpdate = Components.Schemas.AccountUpdate;
+export type AuraKind = Components.Schemas.AuraKind;
+export type AuraRules = Components.Schemas.AuraRules;
+export type AuraSource = Components.Schemas.AuraSource;
 export type ErrorResponse = Components.Schemas.ErrorResponse;
 export type Gender = Components.Schemas.Gender;
 export type HandleAvailability = Components.Schemas.HandleAvailability;
 export type Health = Components.Schemas.Health;
+export type Ladder = Components.Schemas.Ladder;
+export type LadderEntry = Components.Schemas.LadderEntry;
+export type LadderPeriod = Components.Schemas.LadderPeriod;
 export type Locale = Components.Schemas.Locale;
 export type NotificationKind = Components.Schemas.NotificationKind;
+export type NotificationPublic = Components.Schemas.NotificationPublic;
+export type NotificationReadRequest = Components.Schemas.NotificationReadRequest;
 export type OnboardingRequest = Components.Schemas.OnboardingRequest;
+export type Page_NotificationPublic_ = Components.Schemas.PageNotificationPublic;
+export type PushTokenRegistration = Components.Schemas.PushTokenRegistration;
 export type Rank = Components.Schemas.Rank;
+export type RankThreshold = Components.Schemas.RankThreshold;
 export type Role = Components.Schemas.Role;
 export type SessionToken = Components.Schemas.SessionToken;
 export type SignInRequest = Components.Schemas.SignInRequest;
+export type UnreadNotificationCount = Components.Schemas.UnreadNotificationCount;
+export type UserSummary = Components.Schemas.UserSummary;

@@ -10,10 +10,14 @@ const EXPORT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist')
 const CONTENT_TYPES = { '.html': 'text/html', '.js': 'text/javascript', '.css': 'text/css' }
 
 function exportApp() {
-  execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web', '--no-minify'], {
-    cwd: REPOSITORY_ROOT,
-    stdio: ['ignore', 'ignore', 'inherit'],
-  })
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--no-minify'],
+    {
+      cwd: path.join(REPOSITORY_ROOT, 'dev'),
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  )
 }
 
 /** Serves an exported file, or index.html for a route of the app. */

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import net from 'node:net'
 import path from 'node:path'
+import readline from 'node:readline'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { REPOSITORY_ROOT } from './paths'
@@ -29,9 +30,12 @@ export async function startDevServer() {
   const child = spawn('poetry', ['run', 'python', '-m', 'dev', '--throwaway'], {
     cwd: path.join(REPOSITORY_ROOT, 'server'),
     env: { ...process.env, PORT: String(port) },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
   })
   const exit = once(child, 'exit')
+  readline.createInterface({ input: child.stderr }).on('line', (line) => {
+    if (!line.startsWith('INFO:')) console.error(line)
+  })
 
   while (!(await isHealthy(url))) {
     if (child.exitCode !== null) throw new Error(`The dev server exited with ${child.exitCode}`)

@@ -52,7 +52,7 @@ const STATES = {
 }
 
 async function captureColorSchemes(page, fileStem) {
-  const area = path.basename(test.info().file, '.js')
+  const area = path.basename(test.info().titlePath[0], '.js')
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme })
     await page.waitForTimeout(THEME_CHANGE_DURATION_MS)

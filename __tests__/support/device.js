@@ -33,6 +33,13 @@ export async function setOnline(value) {
   await flushUpdates()
 }
 
+/** Answers a `GET /health` probe with `serverTimeMs` as the server's time. Call after rendering. */
+export async function setServerTime(serverTimeMs) {
+  const [{ reachabilityTest }] = NetInfo.configure.mock.lastCall
+  const body = { serverTime: new Date(serverTimeMs).toISOString() }
+  await act(() => reachabilityTest({ ok: true, json: async () => body }))
+}
+
 /** @param {'active' | 'inactive' | 'background'} appState */
 export async function setAppState(appState) {
   act(() => appStateListeners.forEach((listener) => listener(appState)))

@@ -11,11 +11,10 @@ export const REQUEST_TIMEOUT_MS = 15_000
  * @param {object} options
  * @param {string} options.serverUrl
  * @param {string | null} options.token
- * @param {(serverTimeMs: number) => void} options.onServerTime
  * @param {(error: import('./errors').ApiError) => void} options.onError
  * @returns {import('./generated/types').Client}
  */
-export function createApiClient({ serverUrl, token, onServerTime, onError }) {
+export function createApiClient({ serverUrl, token, onError }) {
   const api = new OpenAPIClientAxios({
     definition,
     quick: true,
@@ -26,17 +25,10 @@ export function createApiClient({ serverUrl, token, onServerTime, onError }) {
     },
   }).initSync()
 
-  api.interceptors.response.use(
-    (response) => {
-      const serverTime = response.headers['x-server-time']
-      if (serverTime) onServerTime(Date.parse(serverTime))
-      return response
-    },
-    (cause) => {
-      const error = convertHttpError(cause)
-      onError(error)
-      throw error
-    },
-  )
+  api.interceptors.response.use(undefined, (cause) => {
+    const error = convertHttpError(cause)
+    onError(error)
+    throw error
+  })
   return api
 }

@@ -8,16 +8,27 @@ const OFFLINE_PROBE_INTERVAL_MS = 3000
 
 /**
  * Feeds React Query's `onlineManager` and `focusManager`, the app's only sources for "online" and
- * "in the foreground". The app is online when `GET /health` on `serverUrl` answers 200.
+ * "in the foreground". The app is online when `GET /health` on `serverUrl` answers.
  *
+ * @param {object} options
+ * @param {string} options.serverUrl
+ * @param {(offsetMs: number) => void} options.onClockOffset Receives server time minus device time.
  * @returns {() => void} Stops monitoring.
  */
-export function monitorConnectivity(serverUrl) {
+export function monitorConnectivity({ serverUrl, onClockOffset }) {
+  // A captive portal also answers 200, but its body is not JSON, and a rejection counts as offline.
+  async function testHealthResponse(response) {
+    if (!response.ok) return false
+    const { serverTime } = await response.json()
+    onClockOffset(Date.parse(serverTime) - Date.now())
+    return true
+  }
+
   NetInfo.configure({
     useNativeReachability: false,
     reachabilityUrl: `${serverUrl}/health`,
     reachabilityMethod: 'GET',
-    reachabilityTest: async (response) => response.status === 200,
+    reachabilityTest: testHealthResponse,
     reachabilityShortTimeout: OFFLINE_PROBE_INTERVAL_MS,
     reachabilityRequestTimeout: REQUEST_TIMEOUT_MS,
   })

@@ -1,4 +1,3 @@
-import { serverTimeReceived } from '../store/serverClock'
 import { handleSessionError } from '../store/session'
 import { createApiClient } from './client'
 import { probeServer } from './connectivity'
@@ -15,12 +14,8 @@ export function createSessionClients({ serverUrl, token, dispatch }) {
     else if (['offline', 'timeout', 'server_error'].includes(error.code)) probeServer()
   }
 
-  function onServerTime(serverTimeMs) {
-    dispatch(serverTimeReceived({ offsetMs: serverTimeMs - Date.now() }))
-  }
-
   return {
-    api: createApiClient({ serverUrl, token, onError, onServerTime }),
+    api: createApiClient({ serverUrl, token, onError }),
     socket: createSocketClient({ serverUrl, token, onError }),
     queryClient: createQueryClient(),
   }

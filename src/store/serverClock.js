@@ -8,12 +8,12 @@ export const serverClockSlice = createSlice({
   name: 'serverClock',
   initialState: { offsetMs: 0 },
   reducers: {
-    serverTimeReceived(state, { payload: { offsetMs } }) {
+    clockOffsetMeasured(state, { payload: offsetMs }) {
       if (Math.abs(offsetMs - state.offsetMs) > OFFSET_TOLERANCE_MS) state.offsetMs = offsetMs
     },
   },
 })
 
-export const { serverTimeReceived } = serverClockSlice.actions
+export const { clockOffsetMeasured } = serverClockSlice.actions
 
 export const selectServerClockOffsetMs = (state) => state.serverClock.offsetMs

@@ -2,21 +2,32 @@ import { useEffect, useState } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
-import { Provider, useSelector } from 'react-redux'
+import { Provider, useDispatch, useSelector } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
 
 import { monitorConnectivity } from '../../api/connectivity'
 import { usePreference } from '../../hooks/usePreference'
-import { ServicesContext } from '../../hooks/useServices'
+import { ServicesContext, useServices } from '../../hooks/useServices'
 import { createStore } from '../../store'
+import { clockOffsetMeasured } from '../../store/serverClock'
 import { DesignProvider } from '../ui/DesignProvider'
 import { SessionProvider } from './SessionProvider'
+
+function useConnectivityMonitor() {
+  const dispatch = useDispatch()
+  const { serverUrl } = useServices()
+  useEffect(() => {
+    const onClockOffset = (offsetMs) => dispatch(clockOffsetMeasured(offsetMs))
+    return monitorConnectivity({ serverUrl, onClockOffset })
+  }, [dispatch, serverUrl])
+}
 
 /** The providers that read the store. The splash screen stays until the session is restored. */
 function StoreConsumers({ children }) {
   const isSessionRestored = useSelector((state) => state.session.isRestored)
   const [appearance] = usePreference('appearance')
   const [language] = usePreference('language')
+  useConnectivityMonitor()
   if (!isSessionRestored) return null
 
   return (
@@ -35,7 +46,6 @@ function StoreConsumers({ children }) {
  */
 export function AppProviders({ services, children }) {
   const [{ store, persistor }] = useState(() => createStore(services))
-  useEffect(() => monitorConnectivity(services.serverUrl), [services.serverUrl])
 
   return (
     <GestureHandlerRootView>

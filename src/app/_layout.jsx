@@ -8,7 +8,7 @@ import { useSession } from '../hooks/session/useSession'
 import { useAppFonts } from '../hooks/theme/useAppFonts'
 import { useTheme } from '../hooks/theme/useTheme'
 
-export { AppErrorBoundary as ErrorBoundary } from '../components/navigation/AppErrorBoundary'
+export { RecoveryScreen as ErrorBoundary } from '../components/providers/RecoveryScreen'
 
 SplashScreen.preventAutoHideAsync()
 

@@ -4,7 +4,7 @@ import { defineStyles } from '../../hooks/theme/defineStyles'
 
 /**
  * @param {object} props - Also takes the props of React Native's Pressable.
- * @param {'opacity' | 'highlight'} [props.feedback] - `highlight` suits full-width rows.
+ * @param {'opacity' | 'highlight' | 'none'} [props.feedback] - `highlight` suits full-width rows.
  */
 export function Pressable({ feedback = 'opacity', role = 'button', style, ...pressableProps }) {
   const styles = useStyles()

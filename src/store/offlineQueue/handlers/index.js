@@ -1,3 +1,5 @@
+import { voteHandler } from './vote'
+
 /**
  * Sends one kind of queued item. `context` is `{ api, socket, queryClient, services }`; for `send`
  * it also has `updatePayload(patch)`, which stores progress such as an uploaded file's id.
@@ -12,4 +14,6 @@
  */
 
 /** @type {Record<string, QueueHandler>} */
-export const queueHandlers = {}
+export const queueHandlers = {
+  vote: voteHandler,
+}

@@ -1,0 +1,78 @@
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { fonts, spacing } from '../../constants/theme'
+import { countCodePoints } from '../../lib/text'
+import { Pressable } from '../ui/Pressable'
+import { Text } from '../ui/Text'
+
+// Longer questions are set smaller, so that their options stay on screen.
+const MAX_LARGE_TEXT_LENGTH = 140
+// Extends a line of text to the minimum touch target.
+const TEXT_HIT_SLOP = { top: 10, bottom: 10, left: spacing.xs, right: spacing.xs }
+
+/**
+ * The question and its tags.
+ *
+ * @param {object} props
+ * @param {import('../../api/generated/types').DilemmaCard} props.dilemma
+ * @param {() => void} [props.onPress] - Without it the question is the screen's heading.
+ */
+export function DilemmaQuestion({ dilemma, onPress }) {
+  const { t } = useTranslation('dilemmas')
+  const router = useRouter()
+  const isLong = countCodePoints(dilemma.text) > MAX_LARGE_TEXT_LENGTH
+
+  const question = (
+    <Text
+      variant="question"
+      role={onPress ? undefined : 'heading'}
+      style={isLong && styles.longText}
+    >
+      {dilemma.text}
+    </Text>
+  )
+
+  return (
+    <View style={styles.container}>
+      {onPress ? (
+        <Pressable
+          role="link"
+          accessibilityHint={t('card.openHint')}
+          hitSlop={TEXT_HIT_SLOP}
+          onPress={onPress}
+        >
+          {question}
+        </Pressable>
+      ) : (
+        question
+      )}
+      {dilemma.tags.length > 0 && (
+        <View style={styles.tags}>
+          {dilemma.tags.map((tag) => (
+            <Pressable
+              key={tag}
+              role="link"
+              hitSlop={TEXT_HIT_SLOP}
+              onPress={() => router.push({ pathname: '/tags/[tag]', params: { tag } })}
+              style={styles.tag}
+            >
+              <Text variant="subheading" color="primary" numberOfLines={1} style={styles.tagText}>
+                {`#${tag}`}
+              </Text>
+            </Pressable>
+          ))}
+        </View>
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 2 },
+  longText: { fontSize: 17, lineHeight: 24 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  tag: { maxWidth: '100%' },
+  tagText: { fontFamily: fonts.semiBold, lineHeight: 24 },
+})

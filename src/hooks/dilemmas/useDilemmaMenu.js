@@ -1,0 +1,59 @@
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { showActionMenu } from '../../components/ui/SheetHost'
+import { useDeleteDilemma } from './useDeleteDilemma'
+import { useDilemmaStatus } from './useDilemmaStatus'
+import { useEndVoting } from './useEndVoting'
+
+/**
+ * Returns a function that opens the menu of the actions that the viewer can take on `dilemma`.
+ *
+ * @param {import('../../api/generated/types').DilemmaCard} dilemma
+ * @param {{ onDeleted?: () => void }} [options]
+ */
+export function useDilemmaMenu(dilemma, { onDeleted } = {}) {
+  const { t } = useTranslation('dilemmas')
+  const router = useRouter()
+  const { isAuthor, isOpen, isHidden } = useDilemmaStatus(dilemma)
+  const endVoting = useEndVoting()
+  const deleteDilemma = useDeleteDilemma(onDeleted)
+
+  const openReport = () =>
+    router.push({
+      pathname: '/report',
+      params: { targetKind: 'dilemma', targetId: dilemma.id, handle: dilemma.author.handle },
+    })
+
+  return function openMenu() {
+    showActionMenu({
+      actions: [
+        isAuthor &&
+          !isHidden && {
+            label: t('actions.insights'),
+            icon: 'stats-chart-outline',
+            onPress: () => router.push(`/dilemmas/${dilemma.id}/insights`),
+          },
+        isAuthor &&
+          isOpen && {
+            label: t('actions.endVoting'),
+            icon: 'stop-circle-outline',
+            onPress: () => endVoting(dilemma),
+          },
+        isAuthor
+          ? {
+              label: t('actions.delete'),
+              icon: 'trash-outline',
+              destructive: true,
+              onPress: () => deleteDilemma(dilemma),
+            }
+          : {
+              label: t('actions.report'),
+              icon: 'flag-outline',
+              destructive: true,
+              onPress: openReport,
+            },
+      ],
+    })
+  }
+}

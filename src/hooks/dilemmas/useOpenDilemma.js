@@ -1,0 +1,15 @@
+import { useQueryClient } from '@tanstack/react-query'
+import { useRouter } from 'expo-router'
+
+import { dilemmaKeys } from '../../api/queryKeys/dilemmas'
+
+/** Returns `openDilemma(dilemma, shareId?)`. The screen starts from the given copy, offline too. */
+export function useOpenDilemma() {
+  const queryClient = useQueryClient()
+  const router = useRouter()
+
+  return function openDilemma(dilemma, shareId) {
+    queryClient.setQueryData(dilemmaKeys.detail(dilemma.id), dilemma)
+    router.push({ pathname: `/dilemmas/${dilemma.id}`, params: shareId ? { shareId } : {} })
+  }
+}

@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
+from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
 from tossup.models.base import create_enum_type
@@ -22,8 +23,12 @@ class MediaUsage(StrEnum):
 
 class Media(SQLModel, table=True):
     __tablename__ = "media"
+    __table_args__ = (
+        Index("ix_media_unattached", "created_at", postgresql_where=text("usage = 'unattached'")),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
+    """Random, which makes the URLs that contain it unguessable."""
     uploader_id: UUID = Field(foreign_key="users.id", index=True)
     kind: MediaKind = Field(sa_type=create_enum_type(MediaKind))
     usage: MediaUsage = Field(default=MediaUsage.UNATTACHED, sa_type=create_enum_type(MediaUsage))

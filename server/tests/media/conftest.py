@@ -1,0 +1,6 @@
+import pytest
+
+
+@pytest.fixture
+async def user(create_user):
+    return await create_user()

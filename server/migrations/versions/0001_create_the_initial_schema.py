@@ -264,6 +264,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_dilemma_id"), "media", ["dilemma_id"], unique=False)
+    op.create_index(
+        "ix_media_unattached",
+        "media",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("usage = 'unattached'"),
+    )
     op.create_index(op.f("ix_media_uploader_id"), "media", ["uploader_id"], unique=False)
     op.create_table(
         "memberships",
@@ -521,6 +528,9 @@ def downgrade() -> None:
     )
     op.drop_table("memberships")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
+    op.drop_index(
+        "ix_media_unattached", table_name="media", postgresql_where=sa.text("usage = 'unattached'")
+    )
     op.drop_index(op.f("ix_media_dilemma_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("comments")

@@ -151,6 +151,10 @@ declare namespace Components {
             retryAfterSeconds?: /* Retryafterseconds */ number | null;
         }
         /**
+         * FileName
+         */
+        export type FileName = "photo.jpg" | "animation.gif" | "video.mp4" | "thumbnail.jpg" | "avatar.jpg";
+        /**
          * Gender
          */
         export type Gender = "woman" | "man" | "undisclosed";
@@ -211,6 +215,41 @@ declare namespace Components {
          * Locale
          */
         export type Locale = "en" | "es";
+        /**
+         * MediaItem
+         * An uploaded photo, GIF or video. Its URLs are paths on this server.
+         */
+        export interface MediaItem {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            kind: /* MediaKind */ MediaKind;
+            /**
+             * Url
+             */
+            url: string;
+            /**
+             * Thumbnailurl
+             */
+            thumbnailUrl: string;
+            /**
+             * Width
+             */
+            width: number;
+            /**
+             * Height
+             */
+            height: number;
+            /**
+             * Durationsec
+             */
+            durationSec: /* Durationsec */ number | null;
+        }
+        /**
+         * MediaKind
+         */
+        export type MediaKind = "photo" | "video" | "gif";
         /**
          * NotificationKind
          */
@@ -489,6 +528,25 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace GetMediaFile {
+        namespace Parameters {
+            export type FileName = /* FileName */ Components.Schemas.FileName;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            fileName: Parameters.FileName;
+        }
+        namespace Responses {
+            export type $200 = string; // binary
+            export type $206 = string; // binary
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace ListNotifications {
         namespace Parameters {
             /**
@@ -560,6 +618,20 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace UploadMedia {
+        export interface RequestBody {
+            file: string; // binary
+        }
+        namespace Responses {
+            export type $201 = /**
+             * MediaItem
+             * An uploaded photo, GIF or video. Its URLs are paths on this server.
+             */
+            Components.Schemas.MediaItem;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
 }
 
 
@@ -614,6 +686,26 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetAuraRules.Responses.$200>
+  /**
+   * uploadMedia - Upload Media
+   * 
+   * Re-encode a photo, GIF or video. It is purged unless it is attached within 24 hours.
+   */
+  'uploadMedia'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.UploadMedia.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UploadMedia.Responses.$201>
+  /**
+   * getMediaFile - Get Media File
+   * 
+   * Serve a file without a token, because its URL is unguessable. Supports `Range`.
+   */
+  'getMediaFile'(
+    parameters?: Parameters<Paths.GetMediaFile.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetMediaFile.Responses.$200 | Paths.GetMediaFile.Responses.$206>
   /**
    * createAccount - Create Account
    */
@@ -735,6 +827,30 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetAuraRules.Responses.$200>
   }
+  ['/media']: {
+    /**
+     * uploadMedia - Upload Media
+     * 
+     * Re-encode a photo, GIF or video. It is purged unless it is attached within 24 hours.
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.UploadMedia.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UploadMedia.Responses.$201>
+  }
+  ['/media/{id}/{fileName}']: {
+    /**
+     * getMediaFile - Get Media File
+     * 
+     * Serve a file without a token, because its URL is unguessable. Supports `Range`.
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetMediaFile.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetMediaFile.Responses.$200 | Paths.GetMediaFile.Responses.$206>
+  }
   ['/auth/onboarding']: {
     /**
      * createAccount - Create Account
@@ -814,6 +930,7 @@ export type AuraKind = Components.Schemas.AuraKind;
 export type AuraRules = Components.Schemas.AuraRules;
 export type AuraSource = Components.Schemas.AuraSource;
 export type ErrorResponse = Components.Schemas.ErrorResponse;
+export type FileName = Components.Schemas.FileName;
 export type Gender = Components.Schemas.Gender;
 export type HandleAvailability = Components.Schemas.HandleAvailability;
 export type Health = Components.Schemas.Health;
@@ -821,6 +938,8 @@ export type Ladder = Components.Schemas.Ladder;
 export type LadderEntry = Components.Schemas.LadderEntry;
 export type LadderPeriod = Components.Schemas.LadderPeriod;
 export type Locale = Components.Schemas.Locale;
+export type MediaItem = Components.Schemas.MediaItem;
+export type MediaKind = Components.Schemas.MediaKind;
 export type NotificationKind = Components.Schemas.NotificationKind;
 export type NotificationPublic = Components.Schemas.NotificationPublic;
 export type NotificationReadRequest = Components.Schemas.NotificationReadRequest;

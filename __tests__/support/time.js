@@ -1,11 +1,19 @@
 import { act } from '@testing-library/react-native'
 
-/** Advances Jest's fake timers, and applies the promises and renders that follow from them. */
+const STEP_COUNT = 5
+
+/**
+ * Advances Jest's fake timers. React renders between the steps, so a chain of renders, promises
+ * and timers, such as a sheet that hides and then runs its action, completes.
+ */
 export async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs))
+  for (let step = 0; step < STEP_COUNT; step += 1) {
+    const stepMs = Math.floor((durationMs + step) / STEP_COUNT)
+    await act(() => jest.advanceTimersByTimeAsync(stepMs))
+  }
 }
 
 /** Applies chains of immediate work, such as restore, then render, then fetch, then render. */
-export async function flushUpdates() {
-  for (let pass = 0; pass < 4; pass += 1) await advanceTime(1)
+export function flushUpdates() {
+  return advanceTime(STEP_COUNT)
 }

@@ -27,7 +27,7 @@ function createSessionScope({ store, services, token }) {
     context: { ...clients, services },
     onDiscardRejected: (error) => showToast(translateError(error), { tone: 'error' }),
   })
-  return { ...clients, offlineQueue, signOutCallbacks: new Set(), requestedToggleValues: new Map() }
+  return { ...clients, offlineQueue, requestedToggleValues: new Map() }
 }
 
 /** Restores and saves the account's cache, and removes it when the account's session ends. */

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react'
 
 export const SessionClientsContext = createContext(null)
 
-/** Returns the current session's `api`, `socket`, `offlineQueue` and `signOutCallbacks`. */
+/** Returns the current session's `api`, `socket`, `offlineQueue` and `requestedToggleValues`. */
 export function useSessionClients() {
   return useContext(SessionClientsContext)
 }

@@ -5,14 +5,14 @@ import { useStore } from 'react-redux'
 
 import { requestConfirmation } from '../../components/ui/SheetHost'
 import { selectQueuedItems } from '../../store/offlineQueue/slice'
+import { useApi } from '../api/useApi'
 import { useSession } from './useSession'
-import { useSessionClients } from './useSessionClients'
 
 /** `requestSignOut` asks for confirmation, revokes the session and erases the account's data. */
 export function useSignOut() {
   const { t } = useTranslation('auth')
   const store = useStore()
-  const { api, signOutCallbacks } = useSessionClients()
+  const api = useApi()
   const { endSession } = useSession()
   const [isSigningOut, setIsSigningOut] = useState(false)
 
@@ -25,16 +25,11 @@ export function useSignOut() {
     })
   }
 
-  // The user can leave a device whether or not the server answers, so failures are ignored.
-  async function revokeSession() {
-    await Promise.allSettled([...signOutCallbacks].map(async (callback) => callback()))
-    await api.signOut().catch(() => {})
-  }
-
   async function requestSignOut() {
     if (!(await confirmSignOut())) return
     setIsSigningOut(true)
-    if (onlineManager.isOnline()) await revokeSession()
+    // The user can leave a device whether or not the server answers.
+    if (onlineManager.isOnline()) await api.signOut().catch(() => {})
     await endSession()
   }
 

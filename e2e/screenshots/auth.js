@@ -1,0 +1,81 @@
+import { fillCredentialsStep, fillProfileStep, submitAboutStep } from '../support/onboarding'
+import { defineScreenshots } from '../support/screenshots'
+
+const setUp = async () => ({ user: null })
+const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click()
+
+async function openProfileStep(page, handle) {
+  await submitAboutStep(page)
+  await fillProfileStep(page, handle)
+  await page.getByText(/is available|is taken/).waitFor()
+}
+
+async function openCredentialsStep(page) {
+  await openProfileStep(page, 'ana_beltran')
+  await clickButton(page, 'Continue')
+  await fillCredentialsStep(page, { email: 'ana@example.com', password: 'correct horse' })
+}
+
+defineScreenshots('welcome', { path: '/', setUp })
+defineScreenshots('welcome-spanish', {
+  path: '/',
+  setUp,
+  appOptions: { locale: 'es-ES' },
+  states: ['small'],
+})
+defineScreenshots('welcome-session-expired', {
+  path: '/',
+  setUp: async (backend) => ({ user: { ...(await backend.createUser()), token: 'expired' } }),
+  interact: (page) => page.getByText(/You were signed out/).waitFor(),
+})
+
+defineScreenshots('sign-in', { path: '/sign-in', setUp, states: ['default', 'small', 'offline'] })
+defineScreenshots('sign-in-refused', {
+  path: '/sign-in',
+  setUp,
+  states: ['default'],
+  async interact(page) {
+    await fillCredentialsStep(page, { email: 'ana@example.com', password: 'wrong password' })
+    await clickButton(page, 'Sign in')
+    await page.getByText(/don’t match/).waitFor()
+  },
+})
+
+defineScreenshots('onboarding-about', { path: '/onboarding', setUp })
+defineScreenshots('onboarding-about-errors', {
+  path: '/onboarding',
+  setUp,
+  states: ['default'],
+  interact: (page) => clickButton(page, 'Continue'),
+})
+defineScreenshots('onboarding-underage', {
+  path: '/onboarding',
+  setUp,
+  interact: (page) =>
+    submitAboutStep(page, { birthDate: `${new Date().getFullYear() - 10}-01-01` }),
+})
+defineScreenshots('onboarding-profile', {
+  path: '/onboarding',
+  setUp,
+  interact: (page) => openProfileStep(page, 'ana_beltran'),
+})
+defineScreenshots('onboarding-handle-taken', {
+  path: '/onboarding',
+  setUp,
+  states: ['default'],
+  interact: (page) => openProfileStep(page, 'theo'),
+})
+defineScreenshots('onboarding-credentials', {
+  path: '/onboarding',
+  setUp,
+  interact: openCredentialsStep,
+})
+defineScreenshots('onboarding-guidelines-error', {
+  path: '/onboarding',
+  setUp,
+  states: ['default'],
+  async interact(page) {
+    await openCredentialsStep(page)
+    await clickButton(page, 'Create account')
+  },
+})

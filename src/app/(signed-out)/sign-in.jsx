@@ -28,7 +28,7 @@ export default function SignInScreen() {
   }
 
   return (
-    <Screen surface>
+    <Screen surface title={t('signIn.action')}>
       <AuthForm title={t('signIn.title')} subtitle={t('signIn.subtitle')}>
         <EmailField control={control} onSubmitEditing={() => form.setFocus('password')} />
         <FormTextField

@@ -23,6 +23,12 @@ export function GuidelinesField({ control }) {
 
   return (
     <View>
+      <Pressable role="link" onPress={() => router.push('/guidelines')} style={styles.row}>
+        <Icon name="book-outline" size={CHECKBOX_SIZE - spacing.xs} color="primary" />
+        <Text variant="bodyStrong" color="primary" style={styles.linkLabel}>
+          {t('onboarding.readGuidelines')}
+        </Text>
+      </Pressable>
       <FieldGroup error={error?.message}>
         <Pressable
           role="checkbox"
@@ -38,12 +44,6 @@ export function GuidelinesField({ control }) {
           <Text style={styles.label}>{t('onboarding.acceptGuidelines')}</Text>
         </Pressable>
       </FieldGroup>
-      <Pressable role="link" onPress={() => router.push('/guidelines')} style={styles.row}>
-        <Icon name="book-outline" size={CHECKBOX_SIZE - spacing.xs} color="primary" />
-        <Text variant="bodyStrong" color="primary" style={styles.linkLabel}>
-          {t('onboarding.readGuidelines')}
-        </Text>
-      </Pressable>
     </View>
   )
 }

@@ -8,6 +8,7 @@ import { Button } from '../ui/Button'
 import { Icon } from '../ui/Icon'
 import { Spinner } from '../ui/Spinner'
 import { AuthForm } from './AuthForm'
+import { ProfilePreview } from './ProfilePreview'
 
 const DISPLAY_NAME_LIMITS = getFieldLimits('OnboardingRequest', 'displayName')
 const HANDLE_LIMITS = getFieldLimits('OnboardingRequest', 'handle')
@@ -63,6 +64,7 @@ export function ProfileStep({ onboarding: { form, completeStep } }) {
         returnKeyType="next"
         onSubmitEditing={isTaken ? undefined : completeStep}
       />
+      <ProfilePreview control={form.control} />
     </AuthForm>
   )
 }

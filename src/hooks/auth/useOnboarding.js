@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 
 import { calculateAge, MINIMUM_AGE, toCalendarDate } from '../../lib/birthDate'
 import { useApiForm } from '../forms/useApiForm'
@@ -53,6 +54,8 @@ export function useOnboarding() {
 
   async function completeStep() {
     const { fields } = STEPS[stepIndex]
+    // The keyboard would cover the error of a field that is not a text input.
+    Keyboard.dismiss()
     // A touched field validates on each change, which clears its error once it is corrected.
     fields.forEach((field) => form.setValue(field, form.getValues(field), { shouldTouch: true }))
     const birthDate = form.getValues('birthDate')

@@ -147,15 +147,45 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
-        sa.Column("vote_count", sa.Integer(), nullable=False),
-        sa.Column("comment_count", sa.Integer(), nullable=False),
+        sa.Column("outcome_option_id", sa.Uuid(), nullable=True),
+        sa.Column("outcome_note", sa.String(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("closes_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("vote_count", sa.Integer(), nullable=False),
+        sa.Column("comment_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_dilemmas_author_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_dilemmas")),
         sa.UniqueConstraint(
             "author_id", "idempotency_key", name=op.f("uq_dilemmas_author_id_idempotency_key")
         ),
+    )
+    op.create_index(
+        op.f("ix_dilemmas_author_id_created_at_id"),
+        "dilemmas",
+        ["author_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_dilemmas_created_at"), "dilemmas", ["created_at"], unique=False)
+    op.create_index(
+        "ix_dilemmas_open_by_author",
+        "dilemmas",
+        ["author_id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_dilemmas_open_by_deadline",
+        "dilemmas",
+        ["closes_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_dilemmas_open_by_time",
+        "dilemmas",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'open'"),
     )
     op.create_table(
         "follows",
@@ -227,6 +257,58 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "author_id", "idempotency_key", name=op.f("uq_comments_author_id_idempotency_key")
         ),
+    )
+    op.create_table(
+        "dilemma_tags",
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column("tag", sa.String(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_dilemma_tags_dilemma_id")
+        ),
+        sa.PrimaryKeyConstraint("dilemma_id", "tag", name=op.f("pk_dilemma_tags")),
+    )
+    op.create_index(
+        op.f("ix_dilemma_tags_tag_created_at_dilemma_id"),
+        "dilemma_tags",
+        ["tag", "created_at", "dilemma_id"],
+        unique=False,
+    )
+    op.create_table(
+        "fan_outs",
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "vote",
+                "comment",
+                "mention",
+                "follow",
+                "like",
+                "message",
+                "rank_up",
+                "dilemma_closed",
+                "outcome",
+                name="notificationkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("last_user_id", sa.Uuid(), nullable=False),
+        sa.Column("batch_count", sa.Integer(), nullable=False),
+        sa.Column("is_complete", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_fan_outs_dilemma_id")
+        ),
+        sa.PrimaryKeyConstraint("dilemma_id", "kind", name=op.f("pk_fan_outs")),
+    )
+    op.create_index(
+        "ix_fan_outs_pending",
+        "fan_outs",
+        ["batch_count"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_complete"),
     )
     op.create_table(
         "media",
@@ -310,6 +392,12 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saves_user_id")),
         sa.PrimaryKeyConstraint("dilemma_id", "user_id", name=op.f("pk_saves")),
     )
+    op.create_index(
+        op.f("ix_saves_user_id_created_at_dilemma_id"),
+        "saves",
+        ["user_id", "created_at", "dilemma_id"],
+        unique=False,
+    )
     op.create_table(
         "share_links",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -322,7 +410,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["sharer_id"], ["users.id"], name=op.f("fk_share_links_sharer_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_share_links")),
         sa.UniqueConstraint(
-            "dilemma_id", "sharer_id", name=op.f("uq_share_links_dilemma_id_sharer_id")
+            "sharer_id", "dilemma_id", name=op.f("uq_share_links_sharer_id_dilemma_id")
         ),
     )
     op.create_table(
@@ -462,6 +550,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_options")),
         sa.UniqueConstraint("dilemma_id", "position", name=op.f("uq_options_dilemma_id_position")),
     )
+    op.create_index(
+        op.f("ix_options_media_id"),
+        "options",
+        ["media_id"],
+        unique=False,
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
     op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
@@ -481,6 +576,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("option_id", sa.Uuid(), nullable=False),
         sa.Column("via_share_id", sa.Uuid(), nullable=True),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
         sa.Column("seconds_after_post", sa.Integer(), nullable=False),
         sa.Column("voter_age", sa.Integer(), nullable=False),
         sa.Column(
@@ -497,12 +593,24 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("dilemma_id", "user_id", name=op.f("pk_votes")),
     )
+    op.create_index(
+        op.f("ix_votes_user_id_created_at_dilemma_id"),
+        "votes",
+        ["user_id", "created_at", "dilemma_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_votes_user_id_created_at_dilemma_id"), table_name="votes")
     op.drop_table("votes")
     op.drop_index(op.f("ix_reactions_user_id"), table_name="reactions")
     op.drop_table("reactions")
+    op.drop_index(
+        op.f("ix_options_media_id"),
+        table_name="options",
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
     op.drop_table("options")
     op.drop_index(op.f("ix_notifications_user_id_updated_at_id"), table_name="notifications")
     op.drop_index(
@@ -521,6 +629,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_comment_likes_user_id"), table_name="comment_likes")
     op.drop_table("comment_likes")
     op.drop_table("share_links")
+    op.drop_index(op.f("ix_saves_user_id_created_at_dilemma_id"), table_name="saves")
     op.drop_table("saves")
     op.drop_index(
         op.f("ix_memberships_user_id_state_last_activity_at_conversation_id"),
@@ -533,6 +642,12 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_media_dilemma_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(
+        "ix_fan_outs_pending", table_name="fan_outs", postgresql_where=sa.text("NOT is_complete")
+    )
+    op.drop_table("fan_outs")
+    op.drop_index(op.f("ix_dilemma_tags_tag_created_at_dilemma_id"), table_name="dilemma_tags")
+    op.drop_table("dilemma_tags")
     op.drop_table("comments")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
@@ -541,6 +656,23 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_follows_follower_id_created_at_followee_id"), table_name="follows")
     op.drop_index(op.f("ix_follows_followee_id_created_at_follower_id"), table_name="follows")
     op.drop_table("follows")
+    op.drop_index(
+        "ix_dilemmas_open_by_time",
+        table_name="dilemmas",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_index(
+        "ix_dilemmas_open_by_deadline",
+        table_name="dilemmas",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_index(
+        "ix_dilemmas_open_by_author",
+        table_name="dilemmas",
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.drop_index(op.f("ix_dilemmas_created_at"), table_name="dilemmas")
+    op.drop_index(op.f("ix_dilemmas_author_id_created_at_id"), table_name="dilemmas")
     op.drop_table("dilemmas")
     op.drop_table("conversations")
     op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")

@@ -96,6 +96,11 @@ declare namespace Components {
             ] | null;
         }
         /**
+         * Agreement
+         * Whether the viewer's option leads alone, trails, or shares the lead.
+         */
+        export type Agreement = "majority" | "minority" | "tied";
+        /**
          * AuraKind
          */
         export type AuraKind = "vote_received" | "comment_received" | "like_received" | "follow_received" | "share_vote";
@@ -124,6 +129,165 @@ declare namespace Components {
             points: number;
         }
         /**
+         * Demographics
+         * Covers the first `sampleSize` eligible votes, so that a change reveals no single voter.
+         */
+        export interface Demographics {
+            /**
+             * Womenpercent
+             */
+            womenPercent: number;
+            /**
+             * Menpercent
+             */
+            menPercent: number;
+            /**
+             * Averageage
+             */
+            averageAge: number;
+            /**
+             * Samplesize
+             */
+            sampleSize: number;
+        }
+        /**
+         * DilemmaCard
+         * A dilemma as one viewer sees it.
+         */
+        export interface DilemmaCard {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            author: /* UserSummary */ UserSummary;
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Tags
+             */
+            tags: string[];
+            /**
+             * Media
+             */
+            media: /**
+             * MediaItem
+             * An uploaded photo, GIF or video. Its URLs are paths on this server.
+             */
+            MediaItem[];
+            /**
+             * Options
+             */
+            options: /* DilemmaOption */ DilemmaOption[];
+            visibility: /* Visibility */ Visibility;
+            state: /* DilemmaState */ DilemmaState;
+            /**
+             * Durationhours
+             */
+            durationHours: number;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Closesat
+             */
+            closesAt: string; // date-time
+            /**
+             * Votecount
+             */
+            voteCount: number;
+            /**
+             * Commentcount
+             */
+            commentCount: number;
+            /**
+             * Vieweroptionid
+             */
+            viewerOptionId: /* Vieweroptionid */ string /* uuid */ | null;
+            /**
+             * Issaved
+             */
+            isSaved: boolean;
+            outcome: /* Outcome */ Outcome | null;
+            results: /* Results */ Results | null;
+        }
+        /**
+         * DilemmaCreate
+         */
+        export interface DilemmaCreate {
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Tags
+             */
+            tags?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Options
+             */
+            options: [
+                /* OptionCreate */ OptionCreate,
+                /* OptionCreate */ OptionCreate,
+                /* OptionCreate */ OptionCreate?,
+                /* OptionCreate */ OptionCreate?,
+                /* OptionCreate */ OptionCreate?
+            ];
+            /**
+             * Durationhours
+             */
+            durationHours: 1 | 6 | 24 | 72 | 168;
+            /**
+             * Mediaids
+             */
+            mediaIds?: [
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            visibility?: /* Visibility */ Visibility;
+            /**
+             * Idempotencykey
+             */
+            idempotencyKey: string; // uuid
+        }
+        /**
+         * DilemmaOption
+         */
+        export interface DilemmaOption {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Mediaid
+             */
+            mediaId: /* Mediaid */ string /* uuid */ | null;
+        }
+        /**
+         * DilemmaState
+         */
+        export type DilemmaState = "open" | "closed" | "hidden" | "deleted";
+        /**
          * ErrorResponse
          */
         export interface ErrorResponse {
@@ -150,6 +314,10 @@ declare namespace Components {
              */
             retryAfterSeconds?: /* Retryafterseconds */ number | null;
         }
+        /**
+         * FeedTab
+         */
+        export type FeedTab = "for_you" | "following";
         /**
          * FileName
          */
@@ -179,6 +347,68 @@ declare namespace Components {
              * Servertime
              */
             serverTime: string; // date-time
+        }
+        /**
+         * Histogram
+         * Votes since posting, in buckets whose length suits the time that voting has run.
+         */
+        export interface Histogram {
+            /**
+             * Bucketminutes
+             */
+            bucketMinutes: number;
+            /**
+             * Votecounts
+             */
+            voteCounts: number[];
+        }
+        /**
+         * HourlyVotes
+         */
+        export interface HourlyVotes {
+            /**
+             * Hour
+             */
+            hour: number;
+            /**
+             * Votecount
+             */
+            voteCount: number;
+        }
+        /**
+         * Insights
+         */
+        export interface Insights {
+            /**
+             * Votecount
+             */
+            voteCount: number;
+            /**
+             * Mediansecondstovote
+             */
+            medianSecondsToVote: /* Mediansecondstovote */ number | null;
+            /**
+             * Votesperhour
+             */
+            votesPerHour: /* HourlyVotes */ HourlyVotes[];
+            histogram: /**
+             * Histogram
+             * Votes since posting, in buckets whose length suits the time that voting has run.
+             */
+            Histogram;
+            demographics: /**
+             * Demographics
+             * Covers the first `sampleSize` eligible votes, so that a change reveals no single voter.
+             */
+            Demographics | null;
+            /**
+             * Eligiblevotecount
+             */
+            eligibleVoteCount: number;
+            /**
+             * Requiredvotecount
+             */
+            requiredVoteCount: number;
         }
         /**
          * Ladder
@@ -359,6 +589,79 @@ declare namespace Components {
             locale?: /* Locale */ Locale;
         }
         /**
+         * OptionCreate
+         */
+        export interface OptionCreate {
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Mediaid
+             */
+            mediaId?: /* Mediaid */ string /* uuid */ | null;
+        }
+        /**
+         * OptionResult
+         */
+        export interface OptionResult {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Votecount
+             */
+            voteCount: number;
+            /**
+             * Percent
+             */
+            percent: number;
+        }
+        /**
+         * Outcome
+         */
+        export interface Outcome {
+            /**
+             * Optionid
+             */
+            optionId: string; // uuid
+            /**
+             * Note
+             */
+            note: /* Note */ string | null;
+        }
+        /**
+         * OutcomeUpdate
+         */
+        export interface OutcomeUpdate {
+            /**
+             * Optionid
+             */
+            optionId: string; // uuid
+            /**
+             * Note
+             */
+            note?: /* Note */ string | null;
+        }
+        /**
+         * Page[DilemmaCard]
+         */
+        export interface PageDilemmaCard {
+            /**
+             * Items
+             */
+            items: /**
+             * DilemmaCard
+             * A dilemma as one viewer sees it.
+             */
+            DilemmaCard[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
          * Page[NotificationPublic]
          */
         export interface PageNotificationPublic {
@@ -370,6 +673,28 @@ declare namespace Components {
              * Nextcursor
              */
             nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * PopularTag
+         */
+        export interface PopularTag {
+            /**
+             * Tag
+             */
+            tag: string;
+            /**
+             * Dilemmacount
+             */
+            dilemmaCount: number;
+        }
+        /**
+         * PopularTags
+         */
+        export interface PopularTags {
+            /**
+             * Items
+             */
+            items: /* PopularTag */ PopularTag[];
         }
         /**
          * PushTokenRegistration
@@ -399,6 +724,54 @@ declare namespace Components {
             minimumAura: number;
         }
         /**
+         * Results
+         */
+        export interface Results {
+            /**
+             * Options
+             */
+            options: /* OptionResult */ OptionResult[];
+            significance: /* Significance */ Significance;
+            /**
+             * Leadingoptionids
+             */
+            leadingOptionIds: string /* uuid */[];
+            viewerAgreement: /**
+             * Agreement
+             * Whether the viewer's option leads alone, trails, or shares the lead.
+             */
+            Agreement | null;
+        }
+        /**
+         * ResultsSubscription
+         */
+        export interface ResultsSubscription {
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+        }
+        /**
+         * ResultsUpdate
+         */
+        export interface ResultsUpdate {
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+            state: /* DilemmaState */ DilemmaState;
+            /**
+             * Closesat
+             */
+            closesAt: string; // date-time
+            /**
+             * Votecount
+             */
+            voteCount: number;
+            outcome: /* Outcome */ Outcome | null;
+            results: /* Results */ Results | null;
+        }
+        /**
          * Role
          */
         export type Role = "user" | "moderator";
@@ -416,6 +789,23 @@ declare namespace Components {
             accountId: string; // uuid
         }
         /**
+         * ShareLinkDetails
+         */
+        export interface ShareLinkDetails {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Url
+             */
+            url: string;
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+        }
+        /**
          * SignInRequest
          */
         export interface SignInRequest {
@@ -428,6 +818,10 @@ declare namespace Components {
              */
             password: string;
         }
+        /**
+         * Significance
+         */
+        export type Significance = "insufficient_votes" | "none" | "weak" | "strong";
         /**
          * UnreadNotificationCount
          */
@@ -460,9 +854,67 @@ declare namespace Components {
             avatarUrl: /* Avatarurl */ string | null;
             rank: /* Rank */ Rank;
         }
+        /**
+         * Visibility
+         */
+        export type Visibility = "public" | "unlisted";
+        /**
+         * VoteCreate
+         */
+        export interface VoteCreate {
+            /**
+             * Optionid
+             */
+            optionId: string; // uuid
+            /**
+             * Shareid
+             */
+            shareId?: /* Shareid */ string /* uuid */ | null;
+        }
     }
 }
 declare namespace Paths {
+    namespace CastVote {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        export type RequestBody = /* VoteCreate */ Components.Schemas.VoteCreate;
+        namespace Responses {
+            export type $200 = /**
+             * DilemmaCard
+             * A dilemma as one viewer sees it.
+             */
+            Components.Schemas.DilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace CloseDilemma {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * DilemmaCard
+             * A dilemma as one viewer sees it.
+             */
+            Components.Schemas.DilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace CountUnreadNotifications {
         namespace Responses {
             export type $200 = /* UnreadNotificationCount */ Components.Schemas.UnreadNotificationCount;
@@ -478,6 +930,51 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace CreateDilemma {
+        export type RequestBody = /* DilemmaCreate */ Components.Schemas.DilemmaCreate;
+        namespace Responses {
+            export type $201 = /**
+             * DilemmaCard
+             * A dilemma as one viewer sees it.
+             */
+            Components.Schemas.DilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace CreateShareLink {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $201 = /* ShareLinkDetails */ Components.Schemas.ShareLinkDetails;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace DeleteDilemma {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace GetAccount {
         namespace Responses {
             export type $200 = /* Account */ Components.Schemas.Account;
@@ -488,6 +985,53 @@ declare namespace Paths {
     namespace GetAuraRules {
         namespace Responses {
             export type $200 = /* AuraRules */ Components.Schemas.AuraRules;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetDilemma {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * DilemmaCard
+             * A dilemma as one viewer sees it.
+             */
+            Components.Schemas.DilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetFeed {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            export type Tab = /* FeedTab */ Components.Schemas.FeedTab;
+        }
+        export interface QueryParameters {
+            tab?: Parameters.Tab;
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -511,6 +1055,22 @@ declare namespace Paths {
     namespace GetHealth {
         namespace Responses {
             export type $200 = /* Health */ Components.Schemas.Health;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetInsights {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* Insights */ Components.Schemas.Insights;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -547,6 +1107,53 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace GetShareLink {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* ShareLinkDetails */ Components.Schemas.ShareLinkDetails;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetSharePage {
+        export interface HeaderParameters {
+            "accept-language"?: /* Accept-Language */ Parameters.AcceptLanguage;
+        }
+        namespace Parameters {
+            /**
+             * Accept-Language
+             */
+            export type AcceptLanguage = string;
+            /**
+             * Shareid
+             */
+            export type ShareId = string;
+        }
+        export interface PathParameters {
+            shareId: /* Shareid */ Parameters.ShareId;
+        }
+        namespace Responses {
+            export type $200 = any;
+            export type $404 = any;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListDilemmasNeedingVotes {
+        namespace Responses {
+            export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace ListNotifications {
         namespace Parameters {
             /**
@@ -572,6 +1179,104 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace ListPopularTags {
+        namespace Parameters {
+            /**
+             * Prefix
+             */
+            export type Prefix = string;
+        }
+        export interface QueryParameters {
+            prefix?: /* Prefix */ Parameters.Prefix;
+        }
+        namespace Responses {
+            export type $200 = /* PopularTags */ Components.Schemas.PopularTags;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListSavedDilemmas {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListUserDilemmas {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListVotedDilemmas {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace MarkNotificationsRead {
         export type RequestBody = /* NotificationReadRequest */ Components.Schemas.NotificationReadRequest;
         namespace Responses {
@@ -590,6 +1295,74 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace SaveDilemma {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace SearchDilemmas {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * Tag
+             */
+            export type Tag = string;
+        }
+        export interface QueryParameters {
+            tag: /* Tag */ Parameters.Tag;
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace SetOutcome {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        export type RequestBody = /* OutcomeUpdate */ Components.Schemas.OutcomeUpdate;
+        namespace Responses {
+            export type $200 = /**
+             * DilemmaCard
+             * A dilemma as one viewer sees it.
+             */
+            Components.Schemas.DilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace SignIn {
         export type RequestBody = /* SignInRequest */ Components.Schemas.SignInRequest;
         namespace Responses {
@@ -599,6 +1372,23 @@ declare namespace Paths {
         }
     }
     namespace SignOut {
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace UnsaveDilemma {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
         namespace Responses {
             export interface $204 {
             }
@@ -636,6 +1426,158 @@ declare namespace Paths {
 
 
 export interface OperationMethods {
+  /**
+   * getFeed - Get Feed
+   */
+  'getFeed'(
+    parameters?: Parameters<Paths.GetFeed.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetFeed.Responses.$200>
+  /**
+   * listDilemmasNeedingVotes - List Dilemmas Needing Votes
+   */
+  'listDilemmasNeedingVotes'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListDilemmasNeedingVotes.Responses.$200>
+  /**
+   * listSavedDilemmas - List Saved Dilemmas
+   */
+  'listSavedDilemmas'(
+    parameters?: Parameters<Paths.ListSavedDilemmas.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSavedDilemmas.Responses.$200>
+  /**
+   * listVotedDilemmas - List Voted Dilemmas
+   */
+  'listVotedDilemmas'(
+    parameters?: Parameters<Paths.ListVotedDilemmas.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListVotedDilemmas.Responses.$200>
+  /**
+   * listUserDilemmas - List User Dilemmas
+   */
+  'listUserDilemmas'(
+    parameters?: Parameters<Paths.ListUserDilemmas.QueryParameters & Paths.ListUserDilemmas.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListUserDilemmas.Responses.$200>
+  /**
+   * searchDilemmas - Search Dilemmas
+   */
+  'searchDilemmas'(
+    parameters?: Parameters<Paths.SearchDilemmas.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SearchDilemmas.Responses.$200>
+  /**
+   * listPopularTags - List Popular Tags
+   */
+  'listPopularTags'(
+    parameters?: Parameters<Paths.ListPopularTags.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListPopularTags.Responses.$200>
+  /**
+   * castVote - Cast Vote
+   */
+  'castVote'(
+    parameters?: Parameters<Paths.CastVote.PathParameters> | null,
+    data?: Paths.CastVote.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CastVote.Responses.$200>
+  /**
+   * createDilemma - Create Dilemma
+   */
+  'createDilemma'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.CreateDilemma.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateDilemma.Responses.$201>
+  /**
+   * getDilemma - Get Dilemma
+   */
+  'getDilemma'(
+    parameters?: Parameters<Paths.GetDilemma.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetDilemma.Responses.$200>
+  /**
+   * deleteDilemma - Delete Dilemma
+   */
+  'deleteDilemma'(
+    parameters?: Parameters<Paths.DeleteDilemma.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteDilemma.Responses.$204>
+  /**
+   * closeDilemma - Close Dilemma
+   */
+  'closeDilemma'(
+    parameters?: Parameters<Paths.CloseDilemma.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CloseDilemma.Responses.$200>
+  /**
+   * setOutcome - Set Outcome
+   */
+  'setOutcome'(
+    parameters?: Parameters<Paths.SetOutcome.PathParameters> | null,
+    data?: Paths.SetOutcome.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SetOutcome.Responses.$200>
+  /**
+   * getInsights - Get Insights
+   */
+  'getInsights'(
+    parameters?: Parameters<Paths.GetInsights.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetInsights.Responses.$200>
+  /**
+   * saveDilemma - Save Dilemma
+   */
+  'saveDilemma'(
+    parameters?: Parameters<Paths.SaveDilemma.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SaveDilemma.Responses.$204>
+  /**
+   * unsaveDilemma - Unsave Dilemma
+   */
+  'unsaveDilemma'(
+    parameters?: Parameters<Paths.UnsaveDilemma.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UnsaveDilemma.Responses.$204>
+  /**
+   * createShareLink - Create Share Link
+   */
+  'createShareLink'(
+    parameters?: Parameters<Paths.CreateShareLink.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateShareLink.Responses.$201>
+  /**
+   * getShareLink - Get Share Link
+   */
+  'getShareLink'(
+    parameters?: Parameters<Paths.GetShareLink.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetShareLink.Responses.$200>
+  /**
+   * getSharePage - Get Share Page
+   */
+  'getSharePage'(
+    parameters?: Parameters<Paths.GetSharePage.HeaderParameters & Paths.GetSharePage.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetSharePage.Responses.$200>
   /**
    * listNotifications - List Notifications
    */
@@ -765,6 +1707,192 @@ export interface OperationMethods {
 }
 
 export interface PathsDictionary {
+  ['/feed']: {
+    /**
+     * getFeed - Get Feed
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetFeed.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetFeed.Responses.$200>
+  }
+  ['/feed/needs-votes']: {
+    /**
+     * listDilemmasNeedingVotes - List Dilemmas Needing Votes
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListDilemmasNeedingVotes.Responses.$200>
+  }
+  ['/saved']: {
+    /**
+     * listSavedDilemmas - List Saved Dilemmas
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListSavedDilemmas.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSavedDilemmas.Responses.$200>
+  }
+  ['/my-votes']: {
+    /**
+     * listVotedDilemmas - List Voted Dilemmas
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListVotedDilemmas.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListVotedDilemmas.Responses.$200>
+  }
+  ['/users/{handle}/dilemmas']: {
+    /**
+     * listUserDilemmas - List User Dilemmas
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListUserDilemmas.QueryParameters & Paths.ListUserDilemmas.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListUserDilemmas.Responses.$200>
+  }
+  ['/search/dilemmas']: {
+    /**
+     * searchDilemmas - Search Dilemmas
+     */
+    'get'(
+      parameters?: Parameters<Paths.SearchDilemmas.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SearchDilemmas.Responses.$200>
+  }
+  ['/tags/popular']: {
+    /**
+     * listPopularTags - List Popular Tags
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListPopularTags.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListPopularTags.Responses.$200>
+  }
+  ['/dilemmas/{id}/vote']: {
+    /**
+     * castVote - Cast Vote
+     */
+    'post'(
+      parameters?: Parameters<Paths.CastVote.PathParameters> | null,
+      data?: Paths.CastVote.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CastVote.Responses.$200>
+  }
+  ['/dilemmas']: {
+    /**
+     * createDilemma - Create Dilemma
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.CreateDilemma.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateDilemma.Responses.$201>
+  }
+  ['/dilemmas/{id}']: {
+    /**
+     * getDilemma - Get Dilemma
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetDilemma.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetDilemma.Responses.$200>
+    /**
+     * deleteDilemma - Delete Dilemma
+     */
+    'delete'(
+      parameters?: Parameters<Paths.DeleteDilemma.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteDilemma.Responses.$204>
+  }
+  ['/dilemmas/{id}/close']: {
+    /**
+     * closeDilemma - Close Dilemma
+     */
+    'post'(
+      parameters?: Parameters<Paths.CloseDilemma.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CloseDilemma.Responses.$200>
+  }
+  ['/dilemmas/{id}/outcome']: {
+    /**
+     * setOutcome - Set Outcome
+     */
+    'put'(
+      parameters?: Parameters<Paths.SetOutcome.PathParameters> | null,
+      data?: Paths.SetOutcome.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SetOutcome.Responses.$200>
+  }
+  ['/dilemmas/{id}/insights']: {
+    /**
+     * getInsights - Get Insights
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetInsights.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetInsights.Responses.$200>
+  }
+  ['/dilemmas/{id}/save']: {
+    /**
+     * saveDilemma - Save Dilemma
+     */
+    'put'(
+      parameters?: Parameters<Paths.SaveDilemma.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SaveDilemma.Responses.$204>
+    /**
+     * unsaveDilemma - Unsave Dilemma
+     */
+    'delete'(
+      parameters?: Parameters<Paths.UnsaveDilemma.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UnsaveDilemma.Responses.$204>
+  }
+  ['/dilemmas/{id}/share-links']: {
+    /**
+     * createShareLink - Create Share Link
+     */
+    'post'(
+      parameters?: Parameters<Paths.CreateShareLink.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateShareLink.Responses.$201>
+  }
+  ['/share-links/{id}']: {
+    /**
+     * getShareLink - Get Share Link
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetShareLink.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetShareLink.Responses.$200>
+  }
+  ['/s/{shareId}']: {
+    /**
+     * getSharePage - Get Share Page
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetSharePage.HeaderParameters & Paths.GetSharePage.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetSharePage.Responses.$200>
+  }
   ['/notifications']: {
     /**
      * listNotifications - List Notifications
@@ -926,14 +2054,24 @@ export type Client = OpenAPIClient<OperationMethods, PathsDictionary>
 
 export type Account = Components.Schemas.Account;
 export type AccountUpdate = Components.Schemas.AccountUpdate;
+export type Agreement = Components.Schemas.Agreement;
 export type AuraKind = Components.Schemas.AuraKind;
 export type AuraRules = Components.Schemas.AuraRules;
 export type AuraSource = Components.Schemas.AuraSource;
+export type Demographics = Components.Schemas.Demographics;
+export type DilemmaCard = Components.Schemas.DilemmaCard;
+export type DilemmaCreate = Components.Schemas.DilemmaCreate;
+export type DilemmaOption = Components.Schemas.DilemmaOption;
+export type DilemmaState = Components.Schemas.DilemmaState;
 export type ErrorResponse = Components.Schemas.ErrorResponse;
+export type FeedTab = Components.Schemas.FeedTab;
 export type FileName = Components.Schemas.FileName;
 export type Gender = Components.Schemas.Gender;
 export type HandleAvailability = Components.Schemas.HandleAvailability;
 export type Health = Components.Schemas.Health;
+export type Histogram = Components.Schemas.Histogram;
+export type HourlyVotes = Components.Schemas.HourlyVotes;
+export type Insights = Components.Schemas.Insights;
 export type Ladder = Components.Schemas.Ladder;
 export type LadderEntry = Components.Schemas.LadderEntry;
 export type LadderPeriod = Components.Schemas.LadderPeriod;
@@ -944,12 +2082,26 @@ export type NotificationKind = Components.Schemas.NotificationKind;
 export type NotificationPublic = Components.Schemas.NotificationPublic;
 export type NotificationReadRequest = Components.Schemas.NotificationReadRequest;
 export type OnboardingRequest = Components.Schemas.OnboardingRequest;
+export type OptionCreate = Components.Schemas.OptionCreate;
+export type OptionResult = Components.Schemas.OptionResult;
+export type Outcome = Components.Schemas.Outcome;
+export type OutcomeUpdate = Components.Schemas.OutcomeUpdate;
+export type Page_DilemmaCard_ = Components.Schemas.PageDilemmaCard;
 export type Page_NotificationPublic_ = Components.Schemas.PageNotificationPublic;
+export type PopularTag = Components.Schemas.PopularTag;
+export type PopularTags = Components.Schemas.PopularTags;
 export type PushTokenRegistration = Components.Schemas.PushTokenRegistration;
 export type Rank = Components.Schemas.Rank;
 export type RankThreshold = Components.Schemas.RankThreshold;
+export type Results = Components.Schemas.Results;
+export type ResultsSubscription = Components.Schemas.ResultsSubscription;
+export type ResultsUpdate = Components.Schemas.ResultsUpdate;
 export type Role = Components.Schemas.Role;
 export type SessionToken = Components.Schemas.SessionToken;
+export type ShareLinkDetails = Components.Schemas.ShareLinkDetails;
 export type SignInRequest = Components.Schemas.SignInRequest;
+export type Significance = Components.Schemas.Significance;
 export type UnreadNotificationCount = Components.Schemas.UnreadNotificationCount;
 export type UserSummary = Components.Schemas.UserSummary;
+export type Visibility = Components.Schemas.Visibility;
+export type VoteCreate = Components.Schemas.VoteCreate;

@@ -50,7 +50,8 @@ async def test_hdr_hevc_mov_becomes_8_bit_h264_with_sound(user, client):
     container = await download_video(client, await upload_media(user, content))
 
     video, audio = container.streams
-    assert (video.name, video.pix_fmt, video.color_trc) == ("h264", "yuv420p", ColorTrc.BT709)
+    assert (video.name, video.cctx.pix_fmt) == ("h264", "yuv420p")
+    assert video.cctx.color_trc == ColorTrc.BT709
     assert audio.name == "aac"
     assert float(audio.duration * audio.time_base) == pytest.approx(1, abs=0.1)
 

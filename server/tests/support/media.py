@@ -8,6 +8,8 @@ from PIL import Image
 
 RED, BLUE = (220, 30, 30), (30, 30, 220)
 
+_CODEC_OPTIONS = {"libx264": {"preset": "ultrafast"}, "libx265": {"x265-params": "log-level=none"}}
+
 
 def create_image(size=(60, 40)):
     """Return a blue image whose top-left quadrant is red."""
@@ -47,12 +49,13 @@ def create_video(
     file = BytesIO()
     with av.open(file, "w", format=container_format) as container:
         container.metadata.update(metadata or {})
-        video = container.add_stream(codec, rate=Fraction(frame_rate))
-        video.width, video.height = size
-        video.options = {"preset": "ultrafast", "x265-params": "log-level=none"}
+        video = container.add_stream(
+            codec, rate=Fraction(frame_rate), options=_CODEC_OPTIONS.get(codec)
+        )
+        video.cctx.width, video.cctx.height = size
         video.set_display_rotation(rotation)
         for name, value in codec_properties.items():
-            setattr(video.codec_context, name, value)
+            setattr(video.cctx, name, value)
         audio = container.add_stream("aac", rate=48_000) if has_audio else None
 
         frame = av.VideoFrame.from_image(create_image(size))

@@ -43,14 +43,14 @@ class VideoInput:
 
     def __init__(self, container: InputContainer, byte_count: int) -> None:
         video = next(iter(container.streams.video), None)
-        if video is None or not video.codec_context or video.name not in _VIDEO_CODECS:
+        if video is None or not video.cctx or video.name not in _VIDEO_CODECS:
             raise UnsupportedMediaError
         self._container = container
         self.video = video
-        self.audio = next((audio for audio in container.streams.audio if audio.codec_context), None)
+        self.audio = next((audio for audio in container.streams.audio if audio.cctx), None)
 
         # The headers allow a refusal before any decoding.
-        _check_resolution(video.width, video.height)
+        _check_resolution(video.cctx.width, video.cctx.height)
         _check_duration((container.duration or 0) / av.time_base)
         if len(video.index_entries) > MAX_VIDEO_FRAME_RATE * _MAX_DURATION_SECONDS:
             raise UnsupportedMediaError(
@@ -59,7 +59,7 @@ class VideoInput:
         for stream in filter(None, (self.video, self.audio)):
             if any(entry.pos + entry.size > byte_count for entry in stream.index_entries):
                 raise CorruptMediaError
-        video.thread_type = "AUTO"
+        video.cctx.thread_type = "AUTO"
 
     def decode_frames(self) -> Iterator[av.VideoFrame | av.AudioFrame]:
         """Yield the frames of both tracks. Each is checked, because the headers can be wrong."""

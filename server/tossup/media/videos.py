@@ -74,15 +74,15 @@ class _VideoTrack:
         self._frame_rate = Fraction(frame_rate)
         self._frame_count = 0
         self.poster_frame: av.VideoFrame | None = None
-        self.stream = output.add_stream("libx264", rate=self._frame_rate, options=_X264_OPTIONS)
-        assert isinstance(self.stream, av.VideoStream)
-        self.stream.width, self.stream.height = (
+        self._stream = output.add_stream("libx264", rate=self._frame_rate, options=_X264_OPTIONS)
+        encoder = self._stream.cctx
+        encoder.width, encoder.height = (
             (height, width) if rotation in (90, 270) else (width, height)
         )
-        self.stream.thread_type = "FRAME"
+        encoder.thread_type = "FRAME"
         for name in ("colorspace", "color_primaries", "color_trc"):
             # BT.709 has the value 1 in all three enumerations.
-            setattr(self.stream.codec_context, name, 1 if is_hdr else getattr(first_frame, name))
+            setattr(encoder, name, 1 if is_hdr else getattr(first_frame, name))
 
     @property
     def duration_seconds(self) -> float:
@@ -102,9 +102,9 @@ class _VideoTrack:
             # Otherwise the encoder would copy the source's frame types.
             frame.pict_type = PictureType.NONE
             self._frame_count += 1
-            self._output.mux(self.stream.encode(frame))
+            self._output.mux(self._stream.encode(frame))
         if source_frame is None:
-            self._output.mux(self.stream.encode())
+            self._output.mux(self._stream.encode())
 
 
 def _transcode(source: VideoInput, first_frame: av.VideoFrame, path: Path) -> _VideoTrack:

@@ -1,0 +1,114 @@
+import { castVotes, getCard, recordOutcome } from '../support/dilemmas'
+import { createPhotoFile } from '../support/mediaFiles'
+import { setOffline } from '../support/network'
+import { defineScreenshots } from '../support/screenshots'
+
+const ALL_STATES = ['default', 'small', 'loading', 'error', 'offline']
+const LONG_SENTENCE = 'Should I take the job in another city or stay close to everyone I know? '
+
+const repeatToLength = (text, length) => text.repeat(length).slice(0, length).trim()
+const pressButton = (name) => (page) => page.getByRole('button', { name }).first().click()
+
+/** Returns a `setUp` that opens a new dilemma as its author, a voter, or someone yet to vote. */
+function setUpDilemma({ viewer, counts = [], photoCount = 0, authorProfile, prepare, ...fields }) {
+  return async (backend) => {
+    const author = await backend.createUser({ displayName: 'Theo', ...authorProfile })
+    const photos = []
+    for (let index = 0; index < photoCount; index += 1) {
+      photos.push(await backend.uploadMedia(author, await createPhotoFile(index)))
+    }
+    const labels = fields.options ?? ['Lisbon', 'Copenhagen', 'Stay home']
+    const dilemma = await backend.createDilemma(author, {
+      text: 'One free week in May. Where to?',
+      tags: ['travel'],
+      ...fields,
+      options: labels.map((label, index) => ({ label, mediaId: photos[index]?.id })),
+    })
+    await castVotes(backend, dilemma, counts)
+    const user = viewer === 'author' ? author : await backend.createUser()
+    if (viewer === 'voter') await backend.castVote(user, dilemma)
+    await prepare?.(author, dilemma)
+    return { user, dilemma, path: `/dilemmas/${dilemma.id}` }
+  }
+}
+
+const setUpNewUser = async (backend) => ({ user: await backend.createUser() })
+const closeDilemma = (author, { id }) => author.api.closeDilemma({ id })
+const openFollowing = (page) => page.getByRole('tab', { name: 'Following' }).click()
+
+defineScreenshots('feed', { path: '/', states: ALL_STATES })
+defineScreenshots('feed-spanish', { path: '/', appOptions: { locale: 'es-ES' } })
+defineScreenshots('feed-following-empty', {
+  path: '/',
+  setUp: setUpNewUser,
+  interact: openFollowing,
+})
+defineScreenshots('feed-menu', {
+  path: '/',
+  interact: pressButton('More actions'),
+  states: ['default'],
+})
+
+defineScreenshots('dilemma-outcome', {
+  setUp: setUpDilemma({
+    viewer: 'voter',
+    counts: [8, 2, 1],
+    prepare: (author, dilemma) =>
+      recordOutcome(author, dilemma, 'Flights booked. Thanks, everyone!'),
+  }),
+  states: ALL_STATES,
+})
+defineScreenshots('dilemma-verdict', {
+  setUp: setUpDilemma({ viewer: 'voter', counts: [1, 2] }),
+  interact: pressButton(/^Too early to tell/),
+  states: ['default'],
+})
+defineScreenshots('dilemma-pending', {
+  setUp: setUpDilemma({ visibility: 'unlisted' }),
+  async interact(page, { dilemma }) {
+    await getCard(page, dilemma).waitFor()
+    await setOffline(page, true)
+    await pressButton('Copenhagen')(page)
+  },
+  states: ['default'],
+})
+defineScreenshots('dilemma-pictures', {
+  setUp: setUpDilemma({ viewer: 'voter', counts: [1, 3, 1], photoCount: 3 }),
+})
+defineScreenshots('dilemma-longest', {
+  setUp: setUpDilemma({
+    viewer: 'voter',
+    counts: [0, 1],
+    authorProfile: { displayName: repeatToLength('Maximiliana Wolfeschlegelstein ', 50) },
+    text: repeatToLength(LONG_SENTENCE, 500),
+    tags: ['a'.repeat(50), 'work', 'moving', 'family', 'career'],
+    options: [1, 2, 3, 4, 5].map((number) => repeatToLength(`${number}. ${LONG_SENTENCE}`, 80)),
+  }),
+})
+defineScreenshots('dilemma-author', { setUp: setUpDilemma({ viewer: 'author', counts: [2, 1] }) })
+defineScreenshots('dilemma-end-voting', {
+  setUp: setUpDilemma({ viewer: 'author' }),
+  interact: pressButton(/^End voting now/),
+  states: ['default'],
+})
+defineScreenshots('dilemma-outcome-invitation', {
+  setUp: setUpDilemma({ viewer: 'author', counts: [2, 1], prepare: closeDilemma }),
+  states: ['default'],
+})
+defineScreenshots('dilemma-outcome-sheet', {
+  setUp: setUpDilemma({ viewer: 'author', prepare: closeDilemma }),
+  async interact(page) {
+    await pressButton('Share your decision')(page)
+    await page.getByRole('radio', { name: 'Lisbon' }).click()
+  },
+})
+defineScreenshots('dilemma-not-found', {
+  path: '/dilemmas/00000000-0000-4000-8000-000000000000',
+  states: ['default'],
+})
+
+defineScreenshots('saved', { path: '/saved', states: ALL_STATES })
+defineScreenshots('saved-empty', { path: '/saved', setUp: setUpNewUser, states: ['default'] })
+defineScreenshots('my-votes', { path: '/my-votes', states: ALL_STATES })
+defineScreenshots('my-votes-empty', { path: '/my-votes', setUp: setUpNewUser, states: ['default'] })
+defineScreenshots('not-found', { path: '/no/such/screen', states: ['default'] })

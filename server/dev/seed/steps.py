@@ -2,6 +2,7 @@
 
 from collections.abc import Awaitable, Callable
 
+from dev.seed.media import seed_avatars
 from dev.seed.seeder import Seeder
 from dev.seed.users import seed_users
 from dev.stand_ins import AdjustableClock, FakeMailGateway
@@ -12,6 +13,7 @@ SeedStep = Callable[[Seeder], Awaitable[None]]
 
 EMPTY_DATABASE_STEPS: list[SeedStep] = [
     seed_users,
+    seed_avatars,
 ]
 EVERY_START_STEPS: list[SeedStep] = []
 

@@ -3,13 +3,10 @@ from datetime import timedelta
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 
-from tests.support.api_user import PASSWORD, assert_error
+from tests.support.accounts import sign_in
+from tests.support.api_user import assert_error
 from tests.support.sockets import RecordingSocket, wait_until
 from tossup.models.users import UserStatus
-
-
-async def sign_in(client, email, password=PASSWORD):
-    return await client.post("/auth/signin", json={"email": email, "password": password})
 
 
 async def test_sign_in_ignores_case_and_surrounding_whitespace_of_email(client, create_user):

@@ -1,4 +1,7 @@
-from tossup.accounts.router import router
+from tossup.accounts import credentials_router, router
+from tossup.accounts.password_reset import purge_expired_reset_codes
 from tossup.core.feature import Feature
 
-feature = Feature(routers=[router])
+feature = Feature(
+    routers=[router.router, credentials_router.router], minute_jobs=[purge_expired_reset_codes]
+)

@@ -4,8 +4,15 @@ from fastapi import APIRouter, Query, Request
 from slowapi.util import get_remote_address
 
 from tossup.accounts import onboarding, service
-from tossup.accounts.schemas import Account, AccountUpdate, HandleAvailability, OnboardingRequest
-from tossup.auth.dependencies import ViewerDep
+from tossup.accounts.schemas import (
+    Account,
+    AccountStatus,
+    AccountUpdate,
+    HandleAvailability,
+    OnboardingRequest,
+    SupportContact,
+)
+from tossup.auth.dependencies import ActiveOrSuspendedViewerDep, ViewerDep
 from tossup.auth.schemas import SessionToken
 from tossup.core.context import ContextDep
 from tossup.users.handles import Handle
@@ -40,3 +47,16 @@ async def update_account(body: AccountUpdate, viewer: ViewerDep, context: Contex
     async with context.begin() as transaction:
         await service.update_account(transaction, viewer.id, body)
     return await service.get_account(context, viewer.id)
+
+
+@router.get("/account/status", operation_id="getAccountStatus")
+async def get_account_status(
+    viewer: ActiveOrSuspendedViewerDep, context: ContextDep
+) -> AccountStatus:
+    """Also answers a suspended user, with the reason."""
+    return await service.get_account_status(context, viewer.id)
+
+
+@router.get("/support", operation_id="getSupportContact")
+async def get_support_contact(context: ContextDep) -> SupportContact:
+    return SupportContact(email=context.runtime.settings.support_email)

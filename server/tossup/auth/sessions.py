@@ -5,7 +5,7 @@ from datetime import date
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlmodel import col
 
 from tossup.access.predicates import NOW
@@ -63,6 +63,17 @@ async def load_viewer(
     if row.status is UserStatus.SUSPENDED and not allow_suspended:
         raise AccountSuspendedError
     return Viewer(*row)
+
+
+async def count_other_sessions(context: Context, viewer: Viewer) -> int:
+    result = await context.execute(
+        select(func.count()).where(
+            col(AuthSession.user_id) == viewer.id,
+            col(AuthSession.id) != viewer.session_id,
+            col(AuthSession.expires_at) > context.now,
+        )
+    )
+    return int(result.scalar_one())
 
 
 async def revoke_session(transaction: Transaction, session_id: UUID) -> None:

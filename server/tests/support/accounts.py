@@ -1,0 +1,40 @@
+import re
+
+from tests.support.api_user import PASSWORD
+
+NEW_PASSWORD = "a new and longer password"
+
+
+async def sign_up(client, **fields):
+    defaults = {
+        "email": "ana@example.com",
+        "password": PASSWORD,
+        "handle": "ana",
+        "displayName": "Ana",
+        "birthDate": "2000-04-04",
+        "gender": "woman",
+    }
+    return await client.post("/auth/onboarding", json=defaults | fields)
+
+
+async def sign_in(client, email, password=PASSWORD):
+    return await client.post("/auth/signin", json={"email": email, "password": password})
+
+
+async def get_account(client, token_response):
+    """Request the account with the token that `token_response` holds."""
+    headers = {"Authorization": f"Bearer {token_response.json()['token']}"}
+    return await client.get("/account", headers=headers)
+
+
+async def request_reset(client, email):
+    return await client.post("/auth/password-reset", json={"email": email})
+
+
+async def confirm_reset(client, email, code, new_password=NEW_PASSWORD):
+    body = {"email": email, "code": code, "newPassword": new_password}
+    return await client.post("/auth/password-reset/confirm", json=body)
+
+
+def extract_code(email_text):
+    return re.search(r"\b\d{6}\b", email_text).group()

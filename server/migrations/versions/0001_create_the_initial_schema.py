@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 import sqlmodel
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -209,6 +210,75 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_kind",
+            sa.Enum(
+                "dilemma",
+                "comment",
+                "user",
+                "message",
+                name="targetkind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("is_underage", sa.Boolean(), nullable=False),
+        sa.Column("reporter_count", sa.Integer(), nullable=False),
+        sa.Column("opened_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_moderation_cases_author_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+        sa.UniqueConstraint(
+            "target_id", "target_kind", name=op.f("uq_moderation_cases_target_id_target_kind")
+        ),
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_author_id"), "moderation_cases", ["author_id"], unique=False
+    )
+    op.create_index(
+        "ix_moderation_cases_queue",
+        "moderation_cases",
+        [
+            sa.literal_column("(NOT is_underage)"),
+            sa.literal_column("(- reporter_count)"),
+            "opened_at",
+            "id",
+        ],
+        unique=False,
+        postgresql_where=sa.text("reporter_count > 0"),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("code_digest", sa.String(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_index(
+        op.f("ix_password_resets_expires_at"), "password_resets", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "pending_erasures",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+        ),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
         "presences",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("last_seen_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -381,6 +451,40 @@ def upgrade() -> None:
         op.f("ix_memberships_user_id_state_last_activity_at_conversation_id"),
         "memberships",
         ["user_id", "state", "last_activity_at", "conversation_id"],
+        unique=False,
+    )
+    op.create_table(
+        "moderation_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("moderator_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("dismiss", "hide", "suspend", name="actionkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("undone_by_id", sa.Uuid(), nullable=True),
+        sa.Column("undone_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_moderation_actions_case_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["moderator_id"], ["users.id"], name=op.f("fk_moderation_actions_moderator_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["undone_by_id"], ["users.id"], name=op.f("fk_moderation_actions_undone_by_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_actions")),
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_case_id"), "moderation_actions", ["case_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_moderation_actions_created_at_id"),
+        "moderation_actions",
+        ["created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -558,6 +662,55 @@ def upgrade() -> None:
         postgresql_where=sa.text("media_id IS NOT NULL"),
     )
     op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "harassment",
+                "nudity",
+                "underage",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.String(), nullable=True),
+        sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "dismissed", "actioned", name="reportstate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("action_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("resolved_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["action_id"], ["moderation_actions.id"], name=op.f("fk_reports_action_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["case_id"], ["moderation_cases.id"], name=op.f("fk_reports_case_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_action_id"), "reports", ["action_id"], unique=False)
+    op.create_index(
+        op.f("ix_reports_case_id_state_created_at"),
+        "reports",
+        ["case_id", "state", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(op.f("ix_reports_resolved_at"), "reports", ["resolved_at"], unique=False)
+    op.create_table(
         "reactions",
         sa.Column("message_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -606,6 +759,11 @@ def downgrade() -> None:
     op.drop_table("votes")
     op.drop_index(op.f("ix_reactions_user_id"), table_name="reactions")
     op.drop_table("reactions")
+    op.drop_index(op.f("ix_reports_resolved_at"), table_name="reports")
+    op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_case_id_state_created_at"), table_name="reports")
+    op.drop_index(op.f("ix_reports_action_id"), table_name="reports")
+    op.drop_table("reports")
     op.drop_index(
         op.f("ix_options_media_id"),
         table_name="options",
@@ -631,6 +789,9 @@ def downgrade() -> None:
     op.drop_table("share_links")
     op.drop_index(op.f("ix_saves_user_id_created_at_dilemma_id"), table_name="saves")
     op.drop_table("saves")
+    op.drop_index(op.f("ix_moderation_actions_created_at_id"), table_name="moderation_actions")
+    op.drop_index(op.f("ix_moderation_actions_case_id"), table_name="moderation_actions")
+    op.drop_table("moderation_actions")
     op.drop_index(
         op.f("ix_memberships_user_id_state_last_activity_at_conversation_id"),
         table_name="memberships",
@@ -653,6 +814,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
     op.drop_table("sessions")
     op.drop_table("presences")
+    op.drop_table("pending_erasures")
+    op.drop_index(op.f("ix_password_resets_expires_at"), table_name="password_resets")
+    op.drop_table("password_resets")
+    op.drop_index(
+        "ix_moderation_cases_queue",
+        table_name="moderation_cases",
+        postgresql_where=sa.text("reporter_count > 0"),
+    )
+    op.drop_index(op.f("ix_moderation_cases_author_id"), table_name="moderation_cases")
+    op.drop_table("moderation_cases")
     op.drop_index(op.f("ix_follows_follower_id_created_at_followee_id"), table_name="follows")
     op.drop_index(op.f("ix_follows_followee_id_created_at_follower_id"), table_name="follows")
     op.drop_table("follows")

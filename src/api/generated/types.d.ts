@@ -62,10 +62,33 @@ declare namespace Components {
             supportEmail: string;
         }
         /**
+         * AccountStatus
+         */
+        export interface AccountStatus {
+            /**
+             * Handle
+             */
+            handle: string;
+            status: /* UserStatus */ UserStatus;
+            /**
+             * Suspensionreason
+             */
+            suspensionReason: /* Suspensionreason */ string | null;
+            /**
+             * Supportemail
+             */
+            supportEmail: string;
+        }
+        /**
          * AccountUpdate
-         * A field that is absent or null keeps its value.
+         * A field that is absent or null keeps its value, except that a null `avatarMediaId`
+         * removes the avatar.
          */
         export interface AccountUpdate {
+            /**
+             * Avatarmediaid
+             */
+            avatarMediaId?: /* Avatarmediaid */ string /* uuid */ | null;
             /**
              * Displayname
              */
@@ -619,6 +642,15 @@ declare namespace Components {
             percent: number;
         }
         /**
+         * OtherSessions
+         */
+        export interface OtherSessions {
+            /**
+             * Count
+             */
+            count: number;
+        }
+        /**
          * Outcome
          */
         export interface Outcome {
@@ -673,6 +705,45 @@ declare namespace Components {
              * Nextcursor
              */
             nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * PasswordChangeRequest
+         */
+        export interface PasswordChangeRequest {
+            /**
+             * Currentpassword
+             */
+            currentPassword: string;
+            /**
+             * Newpassword
+             */
+            newPassword: string;
+        }
+        /**
+         * PasswordResetConfirmation
+         */
+        export interface PasswordResetConfirmation {
+            /**
+             * Email
+             */
+            email: string; // email
+            /**
+             * Code
+             */
+            code: string; // ^[0-9]+$
+            /**
+             * Newpassword
+             */
+            newPassword: string;
+        }
+        /**
+         * PasswordResetRequest
+         */
+        export interface PasswordResetRequest {
+            /**
+             * Email
+             */
+            email: string; // email
         }
         /**
          * PopularTag
@@ -823,6 +894,15 @@ declare namespace Components {
          */
         export type Significance = "insufficient_votes" | "none" | "weak" | "strong";
         /**
+         * SupportContact
+         */
+        export interface SupportContact {
+            /**
+             * Email
+             */
+            email: string;
+        }
+        /**
          * UnreadNotificationCount
          */
         export interface UnreadNotificationCount {
@@ -832,6 +912,10 @@ declare namespace Components {
              */
             count: number;
         }
+        /**
+         * UserStatus
+         */
+        export type UserStatus = "active" | "suspended" | "deleted";
         /**
          * UserSummary
          */
@@ -895,6 +979,15 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace ChangePassword {
+        export type RequestBody = /* PasswordChangeRequest */ Components.Schemas.PasswordChangeRequest;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace CloseDilemma {
         namespace Parameters {
             /**
@@ -911,6 +1004,14 @@ declare namespace Paths {
              * A dilemma as one viewer sees it.
              */
             Components.Schemas.DilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ConfirmPasswordReset {
+        export type RequestBody = /* PasswordResetConfirmation */ Components.Schemas.PasswordResetConfirmation;
+        namespace Responses {
+            export type $200 = /* SessionToken */ Components.Schemas.SessionToken;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -978,6 +1079,13 @@ declare namespace Paths {
     namespace GetAccount {
         namespace Responses {
             export type $200 = /* Account */ Components.Schemas.Account;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetAccountStatus {
+        namespace Responses {
+            export type $200 = /* AccountStatus */ Components.Schemas.AccountStatus;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1107,6 +1215,13 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace GetOtherSessions {
+        namespace Responses {
+            export type $200 = /* OtherSessions */ Components.Schemas.OtherSessions;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace GetShareLink {
         namespace Parameters {
             /**
@@ -1143,6 +1258,13 @@ declare namespace Paths {
         namespace Responses {
             export type $200 = any;
             export type $404 = any;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetSupportContact {
+        namespace Responses {
+            export type $200 = /* SupportContact */ Components.Schemas.SupportContact;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1295,6 +1417,23 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace RequestPasswordReset {
+        export type RequestBody = /* PasswordResetRequest */ Components.Schemas.PasswordResetRequest;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace RevokeOtherSessions {
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace SaveDilemma {
         namespace Parameters {
             /**
@@ -1399,7 +1538,8 @@ declare namespace Paths {
     namespace UpdateAccount {
         export type RequestBody = /**
          * AccountUpdate
-         * A field that is absent or null keeps its value.
+         * A field that is absent or null keeps its value, except that a null `avatarMediaId`
+         * removes the avatar.
          */
         Components.Schemas.AccountUpdate;
         namespace Responses {
@@ -1680,6 +1820,70 @@ export interface OperationMethods {
     data?: Paths.UpdateAccount.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.UpdateAccount.Responses.$200>
+  /**
+   * getAccountStatus - Get Account Status
+   * 
+   * Also answers a suspended user, with the reason.
+   */
+  'getAccountStatus'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetAccountStatus.Responses.$200>
+  /**
+   * getSupportContact - Get Support Contact
+   */
+  'getSupportContact'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetSupportContact.Responses.$200>
+  /**
+   * requestPasswordReset - Request Password Reset
+   * 
+   * Email a code. The response is the same whether or not `email` has an account.
+   */
+  'requestPasswordReset'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.RequestPasswordReset.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RequestPasswordReset.Responses.$204>
+  /**
+   * confirmPasswordReset - Confirm Password Reset
+   * 
+   * Set the password, revoke every session, and start a new one.
+   */
+  'confirmPasswordReset'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.ConfirmPasswordReset.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ConfirmPasswordReset.Responses.$200>
+  /**
+   * changePassword - Change Password
+   * 
+   * Set the password and revoke the other sessions.
+   */
+  'changePassword'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.ChangePassword.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ChangePassword.Responses.$204>
+  /**
+   * getOtherSessions - Get Other Sessions
+   */
+  'getOtherSessions'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetOtherSessions.Responses.$200>
+  /**
+   * revokeOtherSessions - Revoke Other Sessions
+   */
+  'revokeOtherSessions'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RevokeOtherSessions.Responses.$204>
   /**
    * signIn - Sign In
    */
@@ -2017,6 +2221,82 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.UpdateAccount.Responses.$200>
   }
+  ['/account/status']: {
+    /**
+     * getAccountStatus - Get Account Status
+     * 
+     * Also answers a suspended user, with the reason.
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetAccountStatus.Responses.$200>
+  }
+  ['/support']: {
+    /**
+     * getSupportContact - Get Support Contact
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetSupportContact.Responses.$200>
+  }
+  ['/auth/password-reset']: {
+    /**
+     * requestPasswordReset - Request Password Reset
+     * 
+     * Email a code. The response is the same whether or not `email` has an account.
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.RequestPasswordReset.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RequestPasswordReset.Responses.$204>
+  }
+  ['/auth/password-reset/confirm']: {
+    /**
+     * confirmPasswordReset - Confirm Password Reset
+     * 
+     * Set the password, revoke every session, and start a new one.
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.ConfirmPasswordReset.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ConfirmPasswordReset.Responses.$200>
+  }
+  ['/account/password']: {
+    /**
+     * changePassword - Change Password
+     * 
+     * Set the password and revoke the other sessions.
+     */
+    'put'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.ChangePassword.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ChangePassword.Responses.$204>
+  }
+  ['/account/other-sessions']: {
+    /**
+     * getOtherSessions - Get Other Sessions
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetOtherSessions.Responses.$200>
+    /**
+     * revokeOtherSessions - Revoke Other Sessions
+     */
+    'delete'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RevokeOtherSessions.Responses.$204>
+  }
   ['/auth/signin']: {
     /**
      * signIn - Sign In
@@ -2053,6 +2333,7 @@ export type Client = OpenAPIClient<OperationMethods, PathsDictionary>
 
 
 export type Account = Components.Schemas.Account;
+export type AccountStatus = Components.Schemas.AccountStatus;
 export type AccountUpdate = Components.Schemas.AccountUpdate;
 export type Agreement = Components.Schemas.Agreement;
 export type AuraKind = Components.Schemas.AuraKind;
@@ -2084,10 +2365,14 @@ export type NotificationReadRequest = Components.Schemas.NotificationReadRequest
 export type OnboardingRequest = Components.Schemas.OnboardingRequest;
 export type OptionCreate = Components.Schemas.OptionCreate;
 export type OptionResult = Components.Schemas.OptionResult;
+export type OtherSessions = Components.Schemas.OtherSessions;
 export type Outcome = Components.Schemas.Outcome;
 export type OutcomeUpdate = Components.Schemas.OutcomeUpdate;
 export type Page_DilemmaCard_ = Components.Schemas.PageDilemmaCard;
 export type Page_NotificationPublic_ = Components.Schemas.PageNotificationPublic;
+export type PasswordChangeRequest = Components.Schemas.PasswordChangeRequest;
+export type PasswordResetConfirmation = Components.Schemas.PasswordResetConfirmation;
+export type PasswordResetRequest = Components.Schemas.PasswordResetRequest;
 export type PopularTag = Components.Schemas.PopularTag;
 export type PopularTags = Components.Schemas.PopularTags;
 export type PushTokenRegistration = Components.Schemas.PushTokenRegistration;
@@ -2101,7 +2386,9 @@ export type SessionToken = Components.Schemas.SessionToken;
 export type ShareLinkDetails = Components.Schemas.ShareLinkDetails;
 export type SignInRequest = Components.Schemas.SignInRequest;
 export type Significance = Components.Schemas.Significance;
+export type SupportContact = Components.Schemas.SupportContact;
 export type UnreadNotificationCount = Components.Schemas.UnreadNotificationCount;
+export type UserStatus = Components.Schemas.UserStatus;
 export type UserSummary = Components.Schemas.UserSummary;
 export type Visibility = Components.Schemas.Visibility;
 export type VoteCreate = Components.Schemas.VoteCreate;

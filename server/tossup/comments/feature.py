@@ -1,3 +1,4 @@
+from tossup.comments.router import router
 from tossup.core.feature import Feature
 
-feature = Feature()
+feature = Feature(routers=[router])

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID, uuid4
 
-from sqlalchemy import UniqueConstraint
+from sqlalchemy import BigInteger, Index, UniqueConstraint, text
 from sqlmodel import Field, SQLModel
 
 from tossup.models.base import UUID_ARRAY, create_enum_type
@@ -16,7 +16,22 @@ class CommentState(StrEnum):
 
 class Comment(SQLModel, table=True):
     __tablename__ = "comments"
-    __table_args__ = (UniqueConstraint("author_id", "idempotency_key"),)
+    __table_args__ = (
+        UniqueConstraint("author_id", "idempotency_key"),
+        Index(
+            None,
+            "dilemma_id",
+            "sort_key",
+            "created_at",
+            "id",
+            postgresql_where=text("parent_id IS NULL"),
+        ),
+        Index(
+            None, "parent_id", "created_at", "id", postgresql_where=text("parent_id IS NOT NULL")
+        ),
+        Index(None, "dilemma_id", "created_at"),
+        Index(None, "author_id", "dilemma_id"),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     dilemma_id: UUID = Field(foreign_key="dilemmas.id")
@@ -26,6 +41,10 @@ class Comment(SQLModel, table=True):
     text: str
     mentions: list[UUID] = Field(default_factory=list, sa_type=UUID_ARRAY)
     like_count: int = 0
+    sort_key: int = Field(sa_type=BigInteger)
+    """Orders comments as their score does. See `tossup.comments.ranking`."""
+    has_earned_aura: bool = False
+    """This comment earned the dilemma's author Aura, which deleting it reverses."""
     state: CommentState = Field(
         default=CommentState.VISIBLE, sa_type=create_enum_type(CommentState)
     )
@@ -38,3 +57,15 @@ class CommentLike(SQLModel, table=True):
     comment_id: UUID = Field(foreign_key="comments.id", primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", primary_key=True, index=True)
     created_at: datetime
+
+
+class CommentScoreChange(SQLModel, table=True):
+    """One change to a `sort_key`. Within a dilemma, rows commit in the order of their `id`."""
+
+    __tablename__ = "comment_score_changes"
+    __table_args__ = (Index(None, "dilemma_id", "id"),)
+
+    id: int | None = Field(default=None, primary_key=True, sa_type=BigInteger)
+    dilemma_id: UUID = Field(foreign_key="dilemmas.id")
+    comment_id: UUID = Field(foreign_key="comments.id", index=True)
+    sort_key_delta: int = Field(sa_type=BigInteger)

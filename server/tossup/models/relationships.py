@@ -19,7 +19,10 @@ class Follow(SQLModel, table=True):
 
 class Block(SQLModel, table=True):
     __tablename__ = "blocks"
-    __table_args__ = (Index(None, "blocked_id", "blocker_id"),)
+    __table_args__ = (
+        Index(None, "blocked_id", "blocker_id"),
+        Index(None, "blocker_id", "created_at", "blocked_id"),
+    )
 
     blocker_id: UUID = Field(foreign_key="users.id", primary_key=True)
     blocked_id: UUID = Field(foreign_key="users.id", primary_key=True)

@@ -1,9 +1,10 @@
 from datetime import date, datetime
 from enum import StrEnum, auto
+from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index, text
-from sqlmodel import Field, SQLModel
+from sqlalchemy import ColumnElement, Index, String, func, literal_column, text
+from sqlmodel import Field, SQLModel, col
 
 from tossup.models.base import STRING_ARRAY, create_enum_type
 
@@ -61,3 +62,28 @@ class User(SQLModel, table=True):
     week_aura: int = 0
     """The sum of the ledger entries in the week that starts on `week_start`."""
     week_start: date | None = None
+
+
+def _remove_matches(value: Any, pattern: str) -> ColumnElement[str]:
+    # PostgreSQL uses an expression index only if the statement spells out the same constants.
+    constants = (literal_column(f"'{constant}'::text") for constant in (pattern, "", "g"))
+    return func.regexp_replace(value, *constants)
+
+
+def build_search_term(value: Any) -> ColumnElement[str]:
+    """Convert `value` to lower case without accents. Terms compare by code point."""
+    decomposed_value = func.normalize(value, literal_column("NFKD"))
+    unaccented_value = _remove_matches(decomposed_value, r"[\u0300-\u036f]")
+    return func.lower(unaccented_value, type_=String).collate("C")
+
+
+USER_SEARCH_TERMS = {
+    "handle": build_search_term(col(User.handle)),
+    "name": build_search_term(col(User.display_name)),
+    "second_name": build_search_term(_remove_matches(col(User.display_name), "^[^ ]* ?")),
+    "last_name": build_search_term(_remove_matches(col(User.display_name), "^.* ")),
+}
+"""A search matches the start of one of these indexed terms. The best kind of match is first."""
+
+for _name, _term in USER_SEARCH_TERMS.items():
+    Index(f"ix_users_search_{_name}", _term, col(User.id))

@@ -1,3 +1,4 @@
 from tossup.core.feature import Feature
+from tossup.users.router import router
 
-feature = Feature()
+feature = Feature(routers=[router])

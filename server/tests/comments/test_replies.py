@@ -1,0 +1,100 @@
+import pytest
+
+from tests.support.api_user import assert_error
+from tests.support.dilemmas import create_dilemma
+from tests.support.social import (
+    block_user,
+    list_comments,
+    list_notification_kinds,
+    post_comment,
+    request_comment,
+)
+
+
+@pytest.fixture
+async def parent(ana, dilemma):
+    return await post_comment(ana, dilemma, "Tea")
+
+
+async def test_reply_is_listed_under_its_parent_and_notifies_both_authors(
+    asker, ana, bob, dilemma, parent
+):
+    reply = await post_comment(bob, dilemma, "Why?", parent=parent)
+
+    [thread] = await list_comments(bob, dilemma)
+    assert (thread["replies"], thread["replyCount"], thread["repliesCursor"]) == ([reply], 1, None)
+    assert await list_notification_kinds(ana) == ["comment"]
+    assert await list_notification_kinds(asker) == ["comment", "comment"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [("Agreed", "@bob Agreed"), ("@BOB agreed", "@BOB agreed"), ("@bobby hi", "@bob @bobby hi")],
+)
+async def test_reply_to_a_reply_joins_the_thread_and_starts_with_the_handle(
+    ana, bob, dilemma, parent, text, expected_text
+):
+    reply = await post_comment(bob, dilemma, parent=parent)
+
+    answer = await post_comment(ana, dilemma, text, parent=reply)
+
+    assert (answer["parentId"], answer["text"]) == (parent["id"], expected_text)
+    assert await list_notification_kinds(bob) == ["mention"]
+
+
+async def test_reply_without_room_for_the_handle_returns_422(ana, bob, dilemma, parent):
+    reply = await post_comment(bob, dilemma, parent=parent)
+
+    response = await request_comment(ana, dilemma, "x" * 500, parent=reply)
+
+    assert response.json()["fields"] == {"text": "string_too_long"}
+
+
+async def test_replies_continue_oldest_first_after_the_preview(
+    bob, dilemma, parent, record_queries
+):
+    path = f"/comments/{parent['id']}/replies"
+    with record_queries() as empty_list_queries:
+        await bob.call("GET", path)
+    replies = [await post_comment(bob, dilemma, str(index), parent=parent) for index in range(25)]
+
+    [thread] = await list_comments(bob, dilemma)
+    with record_queries() as long_list_queries:
+        await bob.call("GET", path)
+
+    assert (thread["replies"], thread["replyCount"]) == (replies[:3], 25)
+    assert await bob.list_items(path, cursor=thread["repliesCursor"]) == replies[3:]
+    assert len(long_list_queries) == len(empty_list_queries)
+
+
+async def test_parent_on_another_dilemma_returns_404(asker, bob, parent):
+    response = await request_comment(bob, await create_dilemma(asker), parent=parent)
+
+    assert_error(response, 404, "not_found")
+
+
+async def test_reply_is_returned_with_its_thread(bob, dilemma, parent):
+    reply = await post_comment(bob, dilemma, parent=parent)
+
+    result = await bob.call("GET", f"/comments/{reply['id']}")
+
+    assert result == {"comment": reply, "thread": (await list_comments(bob, dilemma))[0]}
+
+
+async def test_blocked_reply_is_neither_listed_nor_counted(ana, bob, dilemma, parent):
+    await post_comment(bob, dilemma, parent=parent)
+    await block_user(bob, ana)
+
+    [thread] = await list_comments(ana, dilemma)
+
+    assert (thread["replies"], thread["replyCount"]) == ([], 0)
+
+
+async def test_block_removes_the_whole_thread(asker, ana, bob, dilemma, parent):
+    reply = await post_comment(asker, dilemma, parent=parent)
+    await block_user(ana, bob)
+
+    assert await list_comments(bob, dilemma) == []
+    assert_error(await bob.get(f"/comments/{parent['id']}/replies"), 404, "not_found")
+    assert_error(await bob.get(f"/comments/{reply['id']}"), 404, "not_found")
+    assert_error(await request_comment(bob, dilemma, parent=reply), 404, "not_found")

@@ -1,0 +1,34 @@
+"""Removal of a deleted account's comments, likes, follows and blocks."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlmodel import col
+
+from tossup.aura.ledger import reverse_aura
+from tossup.comments.likes import remove_likes
+from tossup.comments.locks import lock_dilemmas_of_comments
+from tossup.comments.removal import erase_comments
+from tossup.core.context import Transaction
+from tossup.models.comments import Comment, CommentLike
+from tossup.relationships.erasure import erase_relationships
+
+
+async def erase_social_activity(transaction: Transaction, user_id: UUID) -> None:
+    """Locks dilemmas and then users, so the caller must not hold a lock on a user yet."""
+    own_result = await transaction.execute(
+        select(col(Comment.id)).where(col(Comment.author_id) == user_id)
+    )
+    liked_result = await transaction.execute(
+        select(col(CommentLike.comment_id)).where(col(CommentLike.user_id) == user_id)
+    )
+    own_ids, liked_ids = own_result.scalars().all(), liked_result.scalars().all()
+    await lock_dilemmas_of_comments(transaction, *own_ids, *liked_ids)
+    awards = [
+        *await remove_likes(transaction, user_id, liked_ids),
+        *await erase_comments(transaction, own_ids),
+    ]
+    await erase_relationships(
+        transaction, user_id, other_lock_ids=(award.user_id for award in awards)
+    )
+    await reverse_aura(transaction, *awards)

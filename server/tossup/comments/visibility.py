@@ -1,0 +1,107 @@
+"""Which comments the viewer gets. Statements join `Comment` to its author as `User`."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, and_, bindparam, func, or_, select, true
+from sqlalchemy.orm import aliased
+from sqlmodel import col
+
+from tossup.access.predicates import (
+    VIEWER_ID,
+    is_blocked_for_viewer,
+    is_comment_visible,
+    is_dilemma_visible,
+)
+from tossup.core.context import Context
+from tossup.core.errors import NotFoundError
+from tossup.core.sql import inline_constant
+from tossup.models.comments import Comment, CommentState
+from tossup.models.dilemmas import Dilemma
+from tossup.models.users import User
+
+
+def _is_readable(comment: type[Comment], author: type[User]) -> ColumnElement[bool]:
+    is_own_hidden_comment = and_(
+        col(comment.author_id) == VIEWER_ID,
+        col(comment.state) == inline_constant(CommentState.HIDDEN),
+    )
+    return or_(is_comment_visible(comment, author), is_own_hidden_comment)
+
+
+def _select_from_readable_replies(column: Any) -> Select[Any]:
+    reply, reply_author = aliased(Comment), aliased(User)
+    return (
+        select(column)
+        .join_from(reply, reply_author, col(reply_author.id) == col(reply.author_id))
+        .where(col(reply.parent_id) == col(Comment.id), _is_readable(reply, reply_author))
+    )
+
+
+IS_READABLE = _is_readable(Comment, User)
+"""The viewer gets the text: the comment is visible, or it is their own hidden one."""
+
+REPLY_COUNT = _select_from_readable_replies(func.count()).scalar_subquery()
+
+IS_THREAD_LISTED = and_(
+    ~is_blocked_for_viewer(col(Comment.author_id)),
+    or_(IS_READABLE, _select_from_readable_replies(true()).limit(1).scalar_subquery()),
+)
+"""An unreadable comment stays as a placeholder for its replies. A block removes the thread."""
+
+_DILEMMA_AUTHOR = aliased(User)
+_PARENT = aliased(Comment)
+_THREAD_AUTHOR_ID = func.coalesce(col(_PARENT.author_id), col(Comment.author_id))
+
+SELECT_VISIBLE_DILEMMA = (
+    select(col(Dilemma.id), col(Dilemma.author_id), col(Dilemma.visibility))
+    .join_from(Dilemma, User, col(User.id) == col(Dilemma.author_id))
+    .where(col(Dilemma.id) == bindparam("dilemma_id"), is_dilemma_visible(Dilemma, User))
+)
+
+_SELECT_ACCESSIBLE_COMMENT = (
+    select(
+        col(Comment.id),
+        col(Comment.dilemma_id),
+        col(Comment.author_id),
+        col(Comment.parent_id),
+        col(User.handle).label("author_handle"),
+        func.coalesce(col(Comment.parent_id), col(Comment.id)).label("thread_id"),
+        _THREAD_AUTHOR_ID.label("thread_author_id"),
+        is_comment_visible(Comment, User).label("is_visible"),
+        IS_READABLE.label("is_readable"),
+    )
+    .join_from(Comment, User, col(User.id) == col(Comment.author_id))
+    .join(Dilemma, col(Dilemma.id) == col(Comment.dilemma_id))
+    .join(_DILEMMA_AUTHOR, col(_DILEMMA_AUTHOR.id) == col(Dilemma.author_id))
+    .outerjoin(_PARENT, col(_PARENT.id) == col(Comment.parent_id))
+    .where(
+        col(Comment.id) == bindparam("comment_id"),
+        is_dilemma_visible(Dilemma, _DILEMMA_AUTHOR),
+        ~is_blocked_for_viewer(col(Comment.author_id)),
+        ~is_blocked_for_viewer(_THREAD_AUTHOR_ID),
+    )
+)
+
+
+async def check_dilemma_visible(context: Context, *, viewer_id: UUID, dilemma_id: UUID) -> None:
+    parameters = {"viewer_id": viewer_id, "dilemma_id": dilemma_id}
+    if (await context.execute(SELECT_VISIBLE_DILEMMA, parameters)).first() is None:
+        raise NotFoundError
+
+
+async def get_accessible_comment(context: Context, *, viewer_id: UUID, comment_id: UUID) -> Any:
+    """Return a comment in any state, if its dilemma is visible and no block covers its thread."""
+    parameters = {"viewer_id": viewer_id, "comment_id": comment_id}
+    comment = (await context.execute(_SELECT_ACCESSIBLE_COMMENT, parameters)).first()
+    if comment is None:
+        raise NotFoundError
+    return comment
+
+
+async def get_visible_comment(context: Context, *, viewer_id: UUID, comment_id: UUID) -> Any:
+    """Return a comment that the viewer may like or reply to."""
+    comment = await get_accessible_comment(context, viewer_id=viewer_id, comment_id=comment_id)
+    if not comment.is_visible:
+        raise NotFoundError
+    return comment

@@ -54,6 +54,50 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(
+        "ix_users_search_handle",
+        "users",
+        [
+            sa.literal_column(
+                "(lower(regexp_replace(normalize(handle, NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)) COLLATE \"C\")"
+            ),
+            "id",
+        ],
+        unique=False,
+    )
+    op.create_index(
+        "ix_users_search_last_name",
+        "users",
+        [
+            sa.literal_column(
+                "(lower(regexp_replace(normalize(regexp_replace(display_name, '^.* '::text, ''::text, 'g'::text), NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)) COLLATE \"C\")"
+            ),
+            "id",
+        ],
+        unique=False,
+    )
+    op.create_index(
+        "ix_users_search_name",
+        "users",
+        [
+            sa.literal_column(
+                "(lower(regexp_replace(normalize(display_name, NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)) COLLATE \"C\")"
+            ),
+            "id",
+        ],
+        unique=False,
+    )
+    op.create_index(
+        "ix_users_search_second_name",
+        "users",
+        [
+            sa.literal_column(
+                "(lower(regexp_replace(normalize(regexp_replace(display_name, '^[^ ]* ?'::text, ''::text, 'g'::text), NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)) COLLATE \"C\")"
+            ),
+            "id",
+        ],
+        unique=False,
+    )
     op.create_index("uq_users_handle", "users", [sa.literal_column("lower(handle)")], unique=True)
     op.create_table(
         "aura_events",
@@ -102,6 +146,12 @@ def upgrade() -> None:
         op.f("ix_blocks_blocked_id_blocker_id"),
         "blocks",
         ["blocked_id", "blocker_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_blocks_blocker_id_created_at_blocked_id"),
+        "blocks",
+        ["blocker_id", "created_at", "blocked_id"],
         unique=False,
     )
     op.create_table(
@@ -310,6 +360,8 @@ def upgrade() -> None:
         sa.Column("text", sa.String(), nullable=False),
         sa.Column("mentions", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("like_count", sa.Integer(), nullable=False),
+        sa.Column("sort_key", sa.BigInteger(), nullable=False),
+        sa.Column("has_earned_aura", sa.Boolean(), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -327,6 +379,32 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "author_id", "idempotency_key", name=op.f("uq_comments_author_id_idempotency_key")
         ),
+    )
+    op.create_index(
+        op.f("ix_comments_author_id_dilemma_id"),
+        "comments",
+        ["author_id", "dilemma_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comments_dilemma_id_created_at"),
+        "comments",
+        ["dilemma_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comments_dilemma_id_sort_key_created_at_id"),
+        "comments",
+        ["dilemma_id", "sort_key", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_comments_parent_id_created_at_id"),
+        "comments",
+        ["parent_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
     )
     op.create_table(
         "dilemma_tags",
@@ -529,6 +607,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("comment_id", "user_id", name=op.f("pk_comment_likes")),
     )
     op.create_index(op.f("ix_comment_likes_user_id"), "comment_likes", ["user_id"], unique=False)
+    op.create_table(
+        "comment_score_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("dilemma_id", sa.Uuid(), nullable=False),
+        sa.Column("comment_id", sa.Uuid(), nullable=False),
+        sa.Column("sort_key_delta", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_comment_score_changes_comment_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["dilemma_id"], ["dilemmas.id"], name=op.f("fk_comment_score_changes_dilemma_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comment_score_changes")),
+    )
+    op.create_index(
+        op.f("ix_comment_score_changes_comment_id"),
+        "comment_score_changes",
+        ["comment_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_comment_score_changes_dilemma_id_id"),
+        "comment_score_changes",
+        ["dilemma_id", "id"],
+        unique=False,
+    )
     op.create_table(
         "messages",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -784,6 +888,11 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_messages_conversation_id_version"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(
+        op.f("ix_comment_score_changes_dilemma_id_id"), table_name="comment_score_changes"
+    )
+    op.drop_index(op.f("ix_comment_score_changes_comment_id"), table_name="comment_score_changes")
+    op.drop_table("comment_score_changes")
     op.drop_index(op.f("ix_comment_likes_user_id"), table_name="comment_likes")
     op.drop_table("comment_likes")
     op.drop_table("share_links")
@@ -809,6 +918,18 @@ def downgrade() -> None:
     op.drop_table("fan_outs")
     op.drop_index(op.f("ix_dilemma_tags_tag_created_at_dilemma_id"), table_name="dilemma_tags")
     op.drop_table("dilemma_tags")
+    op.drop_index(
+        op.f("ix_comments_parent_id_created_at_id"),
+        table_name="comments",
+        postgresql_where=sa.text("parent_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_comments_dilemma_id_sort_key_created_at_id"),
+        table_name="comments",
+        postgresql_where=sa.text("parent_id IS NULL"),
+    )
+    op.drop_index(op.f("ix_comments_dilemma_id_created_at"), table_name="comments")
+    op.drop_index(op.f("ix_comments_author_id_dilemma_id"), table_name="comments")
     op.drop_table("comments")
     op.drop_index(op.f("ix_sessions_user_id"), table_name="sessions")
     op.drop_index(op.f("ix_sessions_expires_at"), table_name="sessions")
@@ -846,6 +967,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_dilemmas_author_id_created_at_id"), table_name="dilemmas")
     op.drop_table("dilemmas")
     op.drop_table("conversations")
+    op.drop_index(op.f("ix_blocks_blocker_id_created_at_blocked_id"), table_name="blocks")
     op.drop_index(op.f("ix_blocks_blocked_id_blocker_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(op.f("ix_aura_events_user_id"), table_name="aura_events")
@@ -856,4 +978,8 @@ def downgrade() -> None:
     )
     op.drop_table("aura_events")
     op.drop_index("uq_users_handle", table_name="users")
+    op.drop_index("ix_users_search_second_name", table_name="users")
+    op.drop_index("ix_users_search_name", table_name="users")
+    op.drop_index("ix_users_search_last_name", table_name="users")
+    op.drop_index("ix_users_search_handle", table_name="users")
     op.drop_table("users")

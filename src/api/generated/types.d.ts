@@ -152,6 +152,165 @@ declare namespace Components {
             points: number;
         }
         /**
+         * BlockStatus
+         * The part of a profile that the list of blocked users also shows.
+         */
+        export interface BlockStatus {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Handle
+             */
+            handle: string;
+            /**
+             * Displayname
+             */
+            displayName: string;
+            /**
+             * Avatarurl
+             */
+            avatarUrl: /* Avatarurl */ string | null;
+            rank: /* Rank */ Rank;
+            /**
+             * Isblocked
+             */
+            isBlocked: boolean;
+        }
+        /**
+         * CommentCreate
+         */
+        export interface CommentCreate {
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Parentid
+             */
+            parentId?: /* Parentid */ string /* uuid */ | null;
+            /**
+             * Idempotencykey
+             */
+            idempotencyKey: string; // uuid
+        }
+        /**
+         * CommentState
+         */
+        export type CommentState = "visible" | "hidden" | "deleted";
+        /**
+         * CommentThread
+         * A top-level comment and its first replies.
+         */
+        export interface CommentThread {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+            /**
+             * Parentid
+             */
+            parentId: /* Parentid */ string /* uuid */ | null;
+            state: /* CommentState */ CommentState;
+            author: /* UserSummary */ UserSummary | null;
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Mentions
+             */
+            mentions: /* UserSummary */ UserSummary[];
+            /**
+             * Likecount
+             */
+            likeCount: number;
+            /**
+             * Isliked
+             */
+            isLiked: boolean;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Replycount
+             */
+            replyCount: number;
+            /**
+             * Replies
+             */
+            replies: /**
+             * CommentView
+             * A comment that the viewer may not read is a placeholder: no author, text or likes.
+             */
+            CommentView[];
+            /**
+             * Repliescursor
+             */
+            repliesCursor: /* Repliescursor */ string | null;
+        }
+        /**
+         * CommentView
+         * A comment that the viewer may not read is a placeholder: no author, text or likes.
+         */
+        export interface CommentView {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+            /**
+             * Parentid
+             */
+            parentId: /* Parentid */ string /* uuid */ | null;
+            state: /* CommentState */ CommentState;
+            author: /* UserSummary */ UserSummary | null;
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Mentions
+             */
+            mentions: /* UserSummary */ UserSummary[];
+            /**
+             * Likecount
+             */
+            likeCount: number;
+            /**
+             * Isliked
+             */
+            isLiked: boolean;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * CommentWithThread
+         */
+        export interface CommentWithThread {
+            comment: /**
+             * CommentView
+             * A comment that the viewer may not read is a placeholder: no author, text or likes.
+             */
+            CommentView;
+            thread: /**
+             * CommentThread
+             * A top-level comment and its first replies.
+             */
+            CommentThread;
+        }
+        /**
          * Demographics
          * Covers the first `sampleSize` eligible votes, so that a change reveals no single voter.
          */
@@ -677,6 +836,40 @@ declare namespace Components {
             note?: /* Note */ string | null;
         }
         /**
+         * Page[CommentThread]
+         */
+        export interface PageCommentThread {
+            /**
+             * Items
+             */
+            items: /**
+             * CommentThread
+             * A top-level comment and its first replies.
+             */
+            CommentThread[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * Page[CommentView]
+         */
+        export interface PageCommentView {
+            /**
+             * Items
+             */
+            items: /**
+             * CommentView
+             * A comment that the viewer may not read is a placeholder: no author, text or likes.
+             */
+            CommentView[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
          * Page[DilemmaCard]
          */
         export interface PageDilemmaCard {
@@ -701,6 +894,32 @@ declare namespace Components {
              * Items
              */
             items: /* NotificationPublic */ NotificationPublic[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * Page[UserListItem]
+         */
+        export interface PageUserListItem {
+            /**
+             * Items
+             */
+            items: /* UserListItem */ UserListItem[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * Page[UserSummary]
+         */
+        export interface PageUserSummary {
+            /**
+             * Items
+             */
+            items: /* UserSummary */ UserSummary[];
             /**
              * Nextcursor
              */
@@ -766,6 +985,52 @@ declare namespace Components {
              * Items
              */
             items: /* PopularTag */ PopularTag[];
+        }
+        /**
+         * Profile
+         */
+        export interface Profile {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Handle
+             */
+            handle: string;
+            /**
+             * Displayname
+             */
+            displayName: string;
+            /**
+             * Avatarurl
+             */
+            avatarUrl: /* Avatarurl */ string | null;
+            rank: /* Rank */ Rank;
+            /**
+             * Isfollowing
+             */
+            isFollowing: boolean;
+            /**
+             * Bio
+             */
+            bio: string;
+            /**
+             * Aura
+             */
+            aura: number;
+            /**
+             * Followercount
+             */
+            followerCount: number;
+            /**
+             * Followingcount
+             */
+            followingCount: number;
+            /**
+             * Isfollowedby
+             */
+            isFollowedBy: boolean;
         }
         /**
          * PushTokenRegistration
@@ -913,6 +1178,32 @@ declare namespace Components {
             count: number;
         }
         /**
+         * UserListItem
+         */
+        export interface UserListItem {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Handle
+             */
+            handle: string;
+            /**
+             * Displayname
+             */
+            displayName: string;
+            /**
+             * Avatarurl
+             */
+            avatarUrl: /* Avatarurl */ string | null;
+            rank: /* Rank */ Rank;
+            /**
+             * Isfollowing
+             */
+            isFollowing: boolean;
+        }
+        /**
          * UserStatus
          */
         export type UserStatus = "active" | "suspended" | "deleted";
@@ -958,6 +1249,26 @@ declare namespace Components {
     }
 }
 declare namespace Paths {
+    namespace BlockUser {
+        namespace Parameters {
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * BlockStatus
+             * The part of a profile that the list of blocked users also shows.
+             */
+            Components.Schemas.BlockStatus;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace CastVote {
         namespace Parameters {
             /**
@@ -1031,6 +1342,27 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace CreateComment {
+        namespace Parameters {
+            /**
+             * Dilemma Id
+             */
+            export type DilemmaId = string; // uuid
+        }
+        export interface PathParameters {
+            dilemma_id: /* Dilemma Id */ Parameters.DilemmaId /* uuid */;
+        }
+        export type RequestBody = /* CommentCreate */ Components.Schemas.CommentCreate;
+        namespace Responses {
+            export type $201 = /**
+             * CommentView
+             * A comment that the viewer may not read is a placeholder: no author, text or likes.
+             */
+            Components.Schemas.CommentView;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace CreateDilemma {
         export type RequestBody = /* DilemmaCreate */ Components.Schemas.DilemmaCreate;
         namespace Responses {
@@ -1059,6 +1391,23 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace DeleteComment {
+        namespace Parameters {
+            /**
+             * Comment Id
+             */
+            export type CommentId = string; // uuid
+        }
+        export interface PathParameters {
+            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace DeleteDilemma {
         namespace Parameters {
             /**
@@ -1072,6 +1421,22 @@ declare namespace Paths {
         namespace Responses {
             export interface $204 {
             }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace FollowUser {
+        namespace Parameters {
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        namespace Responses {
+            export type $200 = /* Profile */ Components.Schemas.Profile;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1093,6 +1458,22 @@ declare namespace Paths {
     namespace GetAuraRules {
         namespace Responses {
             export type $200 = /* AuraRules */ Components.Schemas.AuraRules;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetComment {
+        namespace Parameters {
+            /**
+             * Comment Id
+             */
+            export type CommentId = string; // uuid
+        }
+        export interface PathParameters {
+            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* CommentWithThread */ Components.Schemas.CommentWithThread;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1222,6 +1603,22 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace GetProfile {
+        namespace Parameters {
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        namespace Responses {
+            export type $200 = /* Profile */ Components.Schemas.Profile;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace GetShareLink {
         namespace Parameters {
             /**
@@ -1269,9 +1666,178 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace LikeComment {
+        namespace Parameters {
+            /**
+             * Comment Id
+             */
+            export type CommentId = string; // uuid
+        }
+        export interface PathParameters {
+            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * CommentView
+             * A comment that the viewer may not read is a placeholder: no author, text or likes.
+             */
+            Components.Schemas.CommentView;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListBlockedUsers {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[UserSummary] */ Components.Schemas.PageUserSummary;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListComments {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * Dilemma Id
+             */
+            export type DilemmaId = string; // uuid
+        }
+        export interface PathParameters {
+            dilemma_id: /* Dilemma Id */ Parameters.DilemmaId /* uuid */;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[CommentThread] */ Components.Schemas.PageCommentThread;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace ListDilemmasNeedingVotes {
         namespace Responses {
             export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListFollowers {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[UserListItem] */ Components.Schemas.PageUserListItem;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListFollowing {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[UserListItem] */ Components.Schemas.PageUserListItem;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListMentionSuggestions {
+        namespace Parameters {
+            /**
+             * Dilemma Id
+             */
+            export type DilemmaId = string; // uuid
+            /**
+             * Query
+             * The start of a handle or of a name, in any letter case
+             */
+            export type Query = string;
+        }
+        export interface PathParameters {
+            dilemma_id: /* Dilemma Id */ Parameters.DilemmaId /* uuid */;
+        }
+        export interface QueryParameters {
+            query?: /**
+             * Query
+             * The start of a handle or of a name, in any letter case
+             */
+            Parameters.Query;
+        }
+        namespace Responses {
+            export type $200 = /* Page[UserSummary] */ Components.Schemas.PageUserSummary;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1317,6 +1883,38 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace ListReplies {
+        namespace Parameters {
+            /**
+             * Comment Id
+             */
+            export type CommentId = string; // uuid
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+        }
+        export interface PathParameters {
+            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[CommentView] */ Components.Schemas.PageCommentView;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace ListSavedDilemmas {
         namespace Parameters {
             /**
@@ -1338,6 +1936,13 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[DilemmaCard] */ Components.Schemas.PageDilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListSuggestedUsers {
+        namespace Responses {
+            export type $200 = /* Page[UserListItem] */ Components.Schemas.PageUserListItem;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1481,6 +2086,76 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace SearchFollowing {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * Query
+             * The start of a handle or of a name, in any letter case
+             */
+            export type Query = string;
+        }
+        export interface QueryParameters {
+            query?: /**
+             * Query
+             * The start of a handle or of a name, in any letter case
+             */
+            Parameters.Query;
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[UserListItem] */ Components.Schemas.PageUserListItem;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace SearchUsers {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * Query
+             * The start of a handle or of a name, in any letter case
+             */
+            export type Query = string;
+        }
+        export interface QueryParameters {
+            query: /**
+             * Query
+             * The start of a handle or of a name, in any letter case
+             */
+            Parameters.Query;
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[UserListItem] */ Components.Schemas.PageUserListItem;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace SetOutcome {
         namespace Parameters {
             /**
@@ -1514,6 +2189,62 @@ declare namespace Paths {
         namespace Responses {
             export interface $204 {
             }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace UnblockUser {
+        namespace Parameters {
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * BlockStatus
+             * The part of a profile that the list of blocked users also shows.
+             */
+            Components.Schemas.BlockStatus;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace UnfollowUser {
+        namespace Parameters {
+            /**
+             * Handle
+             */
+            export type Handle = string;
+        }
+        export interface PathParameters {
+            handle: /* Handle */ Parameters.Handle;
+        }
+        namespace Responses {
+            export type $200 = /* Profile */ Components.Schemas.Profile;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace UnlikeComment {
+        namespace Parameters {
+            /**
+             * Comment Id
+             */
+            export type CommentId = string; // uuid
+        }
+        export interface PathParameters {
+            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /**
+             * CommentView
+             * A comment that the viewer may not read is a placeholder: no author, text or likes.
+             */
+            Components.Schemas.CommentView;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1719,6 +2450,74 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.GetSharePage.Responses.$200>
   /**
+   * listComments - List Comments
+   * 
+   * Top-level comments by score. Later pages keep the order that the first page had.
+   */
+  'listComments'(
+    parameters?: Parameters<Paths.ListComments.QueryParameters & Paths.ListComments.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListComments.Responses.$200>
+  /**
+   * createComment - Create Comment
+   */
+  'createComment'(
+    parameters?: Parameters<Paths.CreateComment.PathParameters> | null,
+    data?: Paths.CreateComment.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateComment.Responses.$201>
+  /**
+   * listMentionSuggestions - List Mention Suggestions
+   */
+  'listMentionSuggestions'(
+    parameters?: Parameters<Paths.ListMentionSuggestions.QueryParameters & Paths.ListMentionSuggestions.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListMentionSuggestions.Responses.$200>
+  /**
+   * getComment - Get Comment
+   */
+  'getComment'(
+    parameters?: Parameters<Paths.GetComment.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetComment.Responses.$200>
+  /**
+   * deleteComment - Delete Comment
+   */
+  'deleteComment'(
+    parameters?: Parameters<Paths.DeleteComment.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteComment.Responses.$204>
+  /**
+   * listReplies - List Replies
+   * 
+   * Oldest first.
+   */
+  'listReplies'(
+    parameters?: Parameters<Paths.ListReplies.QueryParameters & Paths.ListReplies.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListReplies.Responses.$200>
+  /**
+   * likeComment - Like Comment
+   */
+  'likeComment'(
+    parameters?: Parameters<Paths.LikeComment.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.LikeComment.Responses.$200>
+  /**
+   * unlikeComment - Unlike Comment
+   */
+  'unlikeComment'(
+    parameters?: Parameters<Paths.UnlikeComment.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UnlikeComment.Responses.$200>
+  /**
    * listNotifications - List Notifications
    */
   'listNotifications'(
@@ -1752,6 +2551,96 @@ export interface OperationMethods {
     data?: Paths.RegisterPushToken.RequestBody,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.RegisterPushToken.Responses.$204>
+  /**
+   * getProfile - Get Profile
+   */
+  'getProfile'(
+    parameters?: Parameters<Paths.GetProfile.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetProfile.Responses.$200>
+  /**
+   * searchUsers - Search Users
+   */
+  'searchUsers'(
+    parameters?: Parameters<Paths.SearchUsers.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SearchUsers.Responses.$200>
+  /**
+   * listSuggestedUsers - List Suggested Users
+   */
+  'listSuggestedUsers'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListSuggestedUsers.Responses.$200>
+  /**
+   * followUser - Follow User
+   */
+  'followUser'(
+    parameters?: Parameters<Paths.FollowUser.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.FollowUser.Responses.$200>
+  /**
+   * unfollowUser - Unfollow User
+   */
+  'unfollowUser'(
+    parameters?: Parameters<Paths.UnfollowUser.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UnfollowUser.Responses.$200>
+  /**
+   * blockUser - Block User
+   */
+  'blockUser'(
+    parameters?: Parameters<Paths.BlockUser.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.BlockUser.Responses.$200>
+  /**
+   * unblockUser - Unblock User
+   */
+  'unblockUser'(
+    parameters?: Parameters<Paths.UnblockUser.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UnblockUser.Responses.$200>
+  /**
+   * listFollowers - List Followers
+   */
+  'listFollowers'(
+    parameters?: Parameters<Paths.ListFollowers.QueryParameters & Paths.ListFollowers.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListFollowers.Responses.$200>
+  /**
+   * listFollowing - List Following
+   */
+  'listFollowing'(
+    parameters?: Parameters<Paths.ListFollowing.QueryParameters & Paths.ListFollowing.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListFollowing.Responses.$200>
+  /**
+   * searchFollowing - Search Following
+   * 
+   * The people whom the signed-in user follows. An empty `query` lists them all.
+   */
+  'searchFollowing'(
+    parameters?: Parameters<Paths.SearchFollowing.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.SearchFollowing.Responses.$200>
+  /**
+   * listBlockedUsers - List Blocked Users
+   */
+  'listBlockedUsers'(
+    parameters?: Parameters<Paths.ListBlockedUsers.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListBlockedUsers.Responses.$200>
   /**
    * getLadder - Get Ladder
    */
@@ -2097,6 +2986,84 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetSharePage.Responses.$200>
   }
+  ['/dilemmas/{dilemma_id}/comments']: {
+    /**
+     * listComments - List Comments
+     * 
+     * Top-level comments by score. Later pages keep the order that the first page had.
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListComments.QueryParameters & Paths.ListComments.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListComments.Responses.$200>
+    /**
+     * createComment - Create Comment
+     */
+    'post'(
+      parameters?: Parameters<Paths.CreateComment.PathParameters> | null,
+      data?: Paths.CreateComment.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateComment.Responses.$201>
+  }
+  ['/dilemmas/{dilemma_id}/mention-suggestions']: {
+    /**
+     * listMentionSuggestions - List Mention Suggestions
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListMentionSuggestions.QueryParameters & Paths.ListMentionSuggestions.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListMentionSuggestions.Responses.$200>
+  }
+  ['/comments/{comment_id}']: {
+    /**
+     * getComment - Get Comment
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetComment.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetComment.Responses.$200>
+    /**
+     * deleteComment - Delete Comment
+     */
+    'delete'(
+      parameters?: Parameters<Paths.DeleteComment.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteComment.Responses.$204>
+  }
+  ['/comments/{comment_id}/replies']: {
+    /**
+     * listReplies - List Replies
+     * 
+     * Oldest first.
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListReplies.QueryParameters & Paths.ListReplies.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListReplies.Responses.$200>
+  }
+  ['/comments/{comment_id}/like']: {
+    /**
+     * likeComment - Like Comment
+     */
+    'put'(
+      parameters?: Parameters<Paths.LikeComment.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.LikeComment.Responses.$200>
+    /**
+     * unlikeComment - Unlike Comment
+     */
+    'delete'(
+      parameters?: Parameters<Paths.UnlikeComment.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UnlikeComment.Responses.$200>
+  }
   ['/notifications']: {
     /**
      * listNotifications - List Notifications
@@ -2138,6 +3105,114 @@ export interface PathsDictionary {
       data?: Paths.RegisterPushToken.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.RegisterPushToken.Responses.$204>
+  }
+  ['/users/{handle}']: {
+    /**
+     * getProfile - Get Profile
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetProfile.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetProfile.Responses.$200>
+  }
+  ['/search/users']: {
+    /**
+     * searchUsers - Search Users
+     */
+    'get'(
+      parameters?: Parameters<Paths.SearchUsers.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SearchUsers.Responses.$200>
+  }
+  ['/suggested-users']: {
+    /**
+     * listSuggestedUsers - List Suggested Users
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListSuggestedUsers.Responses.$200>
+  }
+  ['/users/{handle}/follow']: {
+    /**
+     * followUser - Follow User
+     */
+    'put'(
+      parameters?: Parameters<Paths.FollowUser.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.FollowUser.Responses.$200>
+    /**
+     * unfollowUser - Unfollow User
+     */
+    'delete'(
+      parameters?: Parameters<Paths.UnfollowUser.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UnfollowUser.Responses.$200>
+  }
+  ['/users/{handle}/block']: {
+    /**
+     * blockUser - Block User
+     */
+    'put'(
+      parameters?: Parameters<Paths.BlockUser.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.BlockUser.Responses.$200>
+    /**
+     * unblockUser - Unblock User
+     */
+    'delete'(
+      parameters?: Parameters<Paths.UnblockUser.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UnblockUser.Responses.$200>
+  }
+  ['/users/{handle}/followers']: {
+    /**
+     * listFollowers - List Followers
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListFollowers.QueryParameters & Paths.ListFollowers.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListFollowers.Responses.$200>
+  }
+  ['/users/{handle}/following']: {
+    /**
+     * listFollowing - List Following
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListFollowing.QueryParameters & Paths.ListFollowing.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListFollowing.Responses.$200>
+  }
+  ['/following']: {
+    /**
+     * searchFollowing - Search Following
+     * 
+     * The people whom the signed-in user follows. An empty `query` lists them all.
+     */
+    'get'(
+      parameters?: Parameters<Paths.SearchFollowing.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.SearchFollowing.Responses.$200>
+  }
+  ['/blocked-users']: {
+    /**
+     * listBlockedUsers - List Blocked Users
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListBlockedUsers.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListBlockedUsers.Responses.$200>
   }
   ['/ladder']: {
     /**
@@ -2339,6 +3414,12 @@ export type Agreement = Components.Schemas.Agreement;
 export type AuraKind = Components.Schemas.AuraKind;
 export type AuraRules = Components.Schemas.AuraRules;
 export type AuraSource = Components.Schemas.AuraSource;
+export type BlockStatus = Components.Schemas.BlockStatus;
+export type CommentCreate = Components.Schemas.CommentCreate;
+export type CommentState = Components.Schemas.CommentState;
+export type CommentThread = Components.Schemas.CommentThread;
+export type CommentView = Components.Schemas.CommentView;
+export type CommentWithThread = Components.Schemas.CommentWithThread;
 export type Demographics = Components.Schemas.Demographics;
 export type DilemmaCard = Components.Schemas.DilemmaCard;
 export type DilemmaCreate = Components.Schemas.DilemmaCreate;
@@ -2368,13 +3449,18 @@ export type OptionResult = Components.Schemas.OptionResult;
 export type OtherSessions = Components.Schemas.OtherSessions;
 export type Outcome = Components.Schemas.Outcome;
 export type OutcomeUpdate = Components.Schemas.OutcomeUpdate;
+export type Page_CommentThread_ = Components.Schemas.PageCommentThread;
+export type Page_CommentView_ = Components.Schemas.PageCommentView;
 export type Page_DilemmaCard_ = Components.Schemas.PageDilemmaCard;
 export type Page_NotificationPublic_ = Components.Schemas.PageNotificationPublic;
+export type Page_UserListItem_ = Components.Schemas.PageUserListItem;
+export type Page_UserSummary_ = Components.Schemas.PageUserSummary;
 export type PasswordChangeRequest = Components.Schemas.PasswordChangeRequest;
 export type PasswordResetConfirmation = Components.Schemas.PasswordResetConfirmation;
 export type PasswordResetRequest = Components.Schemas.PasswordResetRequest;
 export type PopularTag = Components.Schemas.PopularTag;
 export type PopularTags = Components.Schemas.PopularTags;
+export type Profile = Components.Schemas.Profile;
 export type PushTokenRegistration = Components.Schemas.PushTokenRegistration;
 export type Rank = Components.Schemas.Rank;
 export type RankThreshold = Components.Schemas.RankThreshold;
@@ -2388,6 +3474,7 @@ export type SignInRequest = Components.Schemas.SignInRequest;
 export type Significance = Components.Schemas.Significance;
 export type SupportContact = Components.Schemas.SupportContact;
 export type UnreadNotificationCount = Components.Schemas.UnreadNotificationCount;
+export type UserListItem = Components.Schemas.UserListItem;
 export type UserStatus = Components.Schemas.UserStatus;
 export type UserSummary = Components.Schemas.UserSummary;
 export type Visibility = Components.Schemas.Visibility;

@@ -311,6 +311,143 @@ declare namespace Components {
             CommentThread;
         }
         /**
+         * ConversationChange
+         */
+        export interface ConversationChange {
+            /**
+             * Conversationid
+             * Null stands for every conversation.
+             */
+            conversationId: /**
+             * Conversationid
+             * Null stands for every conversation.
+             */
+            string /* uuid */ | null;
+        }
+        /**
+         * ConversationCounts
+         */
+        export interface ConversationCounts {
+            /**
+             * Unreadcount
+             */
+            unreadCount: number;
+            /**
+             * Requestcount
+             */
+            requestCount: number;
+        }
+        /**
+         * ConversationCreate
+         */
+        export interface ConversationCreate {
+            /**
+             * Memberids
+             */
+            memberIds: [
+                string,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+            /**
+             * Name
+             */
+            name?: /* Name */ string | null;
+        }
+        /**
+         * ConversationDetail
+         */
+        export interface ConversationDetail {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            kind: /* ConversationKind */ ConversationKind;
+            /**
+             * Name
+             */
+            name: /* Name */ string | null;
+            /**
+             * Ownerid
+             */
+            ownerId: /* Ownerid */ string /* uuid */ | null;
+            /**
+             * The state of the viewer's membership.
+             */
+            state: /* MembershipState */ MembershipState;
+            /**
+             * Members
+             * Includes the viewer, and no blocked user.
+             */
+            members: /* Member */ Member[];
+            /**
+             * Membercount
+             */
+            memberCount: number;
+            lastMessage: /**
+             * MessageSummary
+             * A message as a quote or preview. Only a `visible` message has content.
+             *
+             * `hidden` means hidden by a moderator. `unavailable` means that the sender is blocked or
+             * suspended, or that the message is older than the viewer's membership.
+             */
+            MessageSummary | null;
+            /**
+             * Lastreadsequence
+             */
+            lastReadSequence: number;
+            /**
+             * Unreadcount
+             * At most 100.
+             */
+            unreadCount: number;
+            /**
+             * Lastactivityat
+             */
+            lastActivityAt: string; // date-time
+        }
+        /**
+         * ConversationKind
+         */
+        export type ConversationKind = "direct" | "group";
+        /**
+         * ConversationUpdate
+         */
+        export interface ConversationUpdate {
+            /**
+             * Name
+             */
+            name: string;
+        }
+        /**
          * Demographics
          * Covers the first `sampleSize` eligible votes, so that a change reveals no single voter.
          */
@@ -663,6 +800,290 @@ declare namespace Components {
          */
         export type MediaKind = "photo" | "video" | "gif";
         /**
+         * Member
+         */
+        export interface Member {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Handle
+             */
+            handle: string;
+            /**
+             * Displayname
+             */
+            displayName: string;
+            /**
+             * Avatarurl
+             */
+            avatarUrl: /* Avatarurl */ string | null;
+            rank: /* Rank */ Rank;
+            /**
+             * Online
+             */
+            online: boolean;
+            /**
+             * Hasaccepted
+             */
+            hasAccepted: boolean;
+            /**
+             * Lastreadsequence
+             */
+            lastReadSequence: /* Lastreadsequence */ number | null;
+        }
+        /**
+         * MembersAdd
+         */
+        export interface MembersAdd {
+            /**
+             * Memberids
+             */
+            memberIds: [
+                string,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?,
+                string?
+            ];
+        }
+        /**
+         * MembershipState
+         */
+        export type MembershipState = "request" | "active" | "left";
+        /**
+         * Message
+         */
+        export interface Message {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Sequence
+             */
+            sequence: number;
+            status: /* MessageStatus */ MessageStatus;
+            /**
+             * Deletedforall
+             */
+            deletedForAll: boolean;
+            sender: /* UserSummary */ UserSummary | null;
+            /**
+             * Body
+             */
+            body: string;
+            media: /**
+             * MediaItem
+             * An uploaded photo, GIF or video. Its URLs are paths on this server.
+             */
+            MediaItem | null;
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: /* Dilemmaid */ string /* uuid */ | null;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Conversationid
+             */
+            conversationId: string; // uuid
+            /**
+             * Version
+             * Of two copies of a message, the higher version is newer.
+             */
+            version: number;
+            /**
+             * Idempotencykey
+             */
+            idempotencyKey: /* Idempotencykey */ string /* uuid */ | null;
+            /**
+             * Shareid
+             * The sender's share link of `dilemmaId`.
+             */
+            shareId: /**
+             * Shareid
+             * The sender's share link of `dilemmaId`.
+             */
+            string /* uuid */ | null;
+            quote: /**
+             * MessageSummary
+             * A message as a quote or preview. Only a `visible` message has content.
+             *
+             * `hidden` means hidden by a moderator. `unavailable` means that the sender is blocked or
+             * suspended, or that the message is older than the viewer's membership.
+             */
+            MessageSummary | null;
+            /**
+             * Reactions
+             */
+            reactions: /* MessageReaction */ MessageReaction[];
+        }
+        /**
+         * MessageChanges
+         */
+        export interface MessageChanges {
+            /**
+             * Items
+             */
+            items: /* Message */ Message[];
+            /**
+             * Version
+             */
+            version: number;
+            /**
+             * Iscomplete
+             * If false, too much changed: reload the messages.
+             */
+            isComplete: boolean;
+        }
+        /**
+         * MessageDelete
+         */
+        export interface MessageDelete {
+            /**
+             * Messageid
+             */
+            messageId: string; // uuid
+        }
+        /**
+         * MessagePage
+         */
+        export interface MessagePage {
+            /**
+             * Items
+             */
+            items: /* Message */ Message[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+            /**
+             * Hasnewer
+             */
+            hasNewer: boolean;
+            /**
+             * Version
+             * The `afterVersion` that returns every later change.
+             */
+            version: number;
+        }
+        /**
+         * MessageReaction
+         */
+        export interface MessageReaction {
+            /**
+             * Userid
+             */
+            userId: string; // uuid
+            /**
+             * Emoji
+             */
+            emoji: string;
+        }
+        /**
+         * MessageSend
+         */
+        export interface MessageSend {
+            /**
+             * Conversationid
+             */
+            conversationId: string; // uuid
+            /**
+             * Idempotencykey
+             */
+            idempotencyKey: string; // uuid
+            /**
+             * Body
+             */
+            body?: string;
+            /**
+             * Quotedid
+             */
+            quotedId?: /* Quotedid */ string /* uuid */ | null;
+            /**
+             * Dilemmaid
+             */
+            dilemmaId?: /* Dilemmaid */ string /* uuid */ | null;
+            /**
+             * Mediaid
+             */
+            mediaId?: /* Mediaid */ string /* uuid */ | null;
+        }
+        /**
+         * MessageStatus
+         */
+        export type MessageStatus = "visible" | "deleted" | "hidden" | "unavailable";
+        /**
+         * MessageSummary
+         * A message as a quote or preview. Only a `visible` message has content.
+         *
+         * `hidden` means hidden by a moderator. `unavailable` means that the sender is blocked or
+         * suspended, or that the message is older than the viewer's membership.
+         */
+        export interface MessageSummary {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Sequence
+             */
+            sequence: number;
+            status: /* MessageStatus */ MessageStatus;
+            /**
+             * Deletedforall
+             */
+            deletedForAll: boolean;
+            sender: /* UserSummary */ UserSummary | null;
+            /**
+             * Body
+             */
+            body: string;
+            media: /**
+             * MediaItem
+             * An uploaded photo, GIF or video. Its URLs are paths on this server.
+             */
+            MediaItem | null;
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: /* Dilemmaid */ string /* uuid */ | null;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
          * NotificationKind
          */
         export type NotificationKind = "vote" | "comment" | "mention" | "follow" | "like" | "message" | "rank_up" | "dilemma_closed" | "outcome";
@@ -870,6 +1291,19 @@ declare namespace Components {
             nextCursor: /* Nextcursor */ string | null;
         }
         /**
+         * Page[ConversationDetail]
+         */
+        export interface PageConversationDetail {
+            /**
+             * Items
+             */
+            items: /* ConversationDetail */ ConversationDetail[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
          * Page[DilemmaCard]
          */
         export interface PageDilemmaCard {
@@ -987,6 +1421,24 @@ declare namespace Components {
             items: /* PopularTag */ PopularTag[];
         }
         /**
+         * PresenceChange
+         */
+        export interface PresenceChange {
+            /**
+             * Userid
+             */
+            userId: string; // uuid
+            /**
+             * Online
+             */
+            online: boolean;
+        }
+        /**
+         * PresencePing
+         */
+        export interface PresencePing {
+        }
+        /**
          * Profile
          */
         export interface Profile {
@@ -1058,6 +1510,45 @@ declare namespace Components {
              * Minimumaura
              */
             minimumAura: number;
+        }
+        /**
+         * ReactionSet
+         */
+        export interface ReactionSet {
+            /**
+             * Messageid
+             */
+            messageId: string; // uuid
+            /**
+             * Emoji
+             */
+            emoji: /* Emoji */ string | null;
+        }
+        /**
+         * ReadPosition
+         */
+        export interface ReadPosition {
+            /**
+             * Conversationid
+             */
+            conversationId: string; // uuid
+            /**
+             * Userid
+             */
+            userId: string; // uuid
+            /**
+             * Sequence
+             */
+            sequence: number;
+        }
+        /**
+         * ReadPositionUpdate
+         */
+        export interface ReadPositionUpdate {
+            /**
+             * Sequence
+             */
+            sequence: number;
         }
         /**
          * Results
@@ -1168,6 +1659,28 @@ declare namespace Components {
             email: string;
         }
         /**
+         * TypingActivity
+         */
+        export interface TypingActivity {
+            /**
+             * Conversationid
+             */
+            conversationId: string; // uuid
+            /**
+             * Userid
+             */
+            userId: string; // uuid
+        }
+        /**
+         * TypingSend
+         */
+        export interface TypingSend {
+            /**
+             * Conversationid
+             */
+            conversationId: string; // uuid
+        }
+        /**
          * UnreadNotificationCount
          */
         export interface UnreadNotificationCount {
@@ -1249,6 +1762,39 @@ declare namespace Components {
     }
 }
 declare namespace Paths {
+    namespace AcceptRequest {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* ConversationDetail */ Components.Schemas.ConversationDetail;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace AddMembers {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        export type RequestBody = /* MembersAdd */ Components.Schemas.MembersAdd;
+        namespace Responses {
+            export type $200 = /* ConversationDetail */ Components.Schemas.ConversationDetail;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace BlockUser {
         namespace Parameters {
             /**
@@ -1359,6 +1905,14 @@ declare namespace Paths {
              * A comment that the viewer may not read is a placeholder: no author, text or likes.
              */
             Components.Schemas.CommentView;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace CreateConversation {
+        export type RequestBody = /* ConversationCreate */ Components.Schemas.ConversationCreate;
+        namespace Responses {
+            export type $201 = /* ConversationDetail */ Components.Schemas.ConversationDetail;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1474,6 +2028,29 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* CommentWithThread */ Components.Schemas.CommentWithThread;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetConversation {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* ConversationDetail */ Components.Schemas.ConversationDetail;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetConversationCounts {
+        namespace Responses {
+            export type $200 = /* ConversationCounts */ Components.Schemas.ConversationCounts;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1666,6 +2243,23 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace LeaveConversation {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace LikeComment {
         namespace Parameters {
             /**
@@ -1739,6 +2333,36 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[CommentThread] */ Components.Schemas.PageCommentThread;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListConversations {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+            /**
+             * State
+             */
+            export type State = "active" | "request";
+        }
+        export interface QueryParameters {
+            state?: /* State */ Parameters.State;
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[ConversationDetail] */ Components.Schemas.PageConversationDetail;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1838,6 +2462,72 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $200 = /* Page[UserSummary] */ Components.Schemas.PageUserSummary;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListMessageChanges {
+        namespace Parameters {
+            /**
+             * Afterversion
+             */
+            export type AfterVersion = number;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        export interface QueryParameters {
+            afterVersion: /* Afterversion */ Parameters.AfterVersion;
+        }
+        namespace Responses {
+            export type $200 = /* MessageChanges */ Components.Schemas.MessageChanges;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListMessages {
+        namespace Parameters {
+            /**
+             * After
+             */
+            export type After = /* After */ number | null;
+            /**
+             * Around
+             */
+            export type Around = /* Around */ number | null;
+            /**
+             * Before
+             */
+            export type Before = /* Before */ number | null;
+            /**
+             * Cursor
+             */
+            export type Cursor = /* Cursor */ string | null;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Limit
+             */
+            export type Limit = number;
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        export interface QueryParameters {
+            cursor?: /* Cursor */ Parameters.Cursor;
+            before?: /* Before */ Parameters.Before;
+            after?: /* After */ Parameters.After;
+            around?: /* Around */ Parameters.Around;
+            limit?: /* Limit */ Parameters.Limit;
+        }
+        namespace Responses {
+            export type $200 = /* MessagePage */ Components.Schemas.MessagePage;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -2004,6 +2694,24 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace MarkConversationRead {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        export type RequestBody = /* ReadPositionUpdate */ Components.Schemas.ReadPositionUpdate;
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace MarkNotificationsRead {
         export type RequestBody = /* NotificationReadRequest */ Components.Schemas.NotificationReadRequest;
         namespace Responses {
@@ -2018,6 +2726,62 @@ declare namespace Paths {
         namespace Responses {
             export interface $204 {
             }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace RemoveHiddenMembers {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace RemoveMember {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Userid
+             */
+            export type UserId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            userId: /* Userid */ Parameters.UserId /* uuid */;
+        }
+        namespace Responses {
+            export interface $204 {
+            }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace RenameGroup {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        export type RequestBody = /* ConversationUpdate */ Components.Schemas.ConversationUpdate;
+        namespace Responses {
+            export type $200 = /* ConversationDetail */ Components.Schemas.ConversationDetail;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -2517,6 +3281,120 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.UnlikeComment.Responses.$200>
+  /**
+   * listConversations - List Conversations
+   */
+  'listConversations'(
+    parameters?: Parameters<Paths.ListConversations.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListConversations.Responses.$200>
+  /**
+   * createConversation - Create Conversation
+   * 
+   * One member opens the pair's direct conversation; more create a group, which needs `name`.
+   */
+  'createConversation'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.CreateConversation.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateConversation.Responses.$201>
+  /**
+   * getConversationCounts - Get Conversation Counts
+   */
+  'getConversationCounts'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetConversationCounts.Responses.$200>
+  /**
+   * getConversation - Get Conversation
+   */
+  'getConversation'(
+    parameters?: Parameters<Paths.GetConversation.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.GetConversation.Responses.$200>
+  /**
+   * renameGroup - Rename Group
+   */
+  'renameGroup'(
+    parameters?: Parameters<Paths.RenameGroup.PathParameters> | null,
+    data?: Paths.RenameGroup.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RenameGroup.Responses.$200>
+  /**
+   * leaveConversation - Leave Conversation
+   * 
+   * Leave a group, or delete a request or direct conversation for the signed-in user alone.
+   */
+  'leaveConversation'(
+    parameters?: Parameters<Paths.LeaveConversation.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.LeaveConversation.Responses.$204>
+  /**
+   * acceptRequest - Accept Request
+   */
+  'acceptRequest'(
+    parameters?: Parameters<Paths.AcceptRequest.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.AcceptRequest.Responses.$200>
+  /**
+   * markConversationRead - Mark Conversation Read
+   */
+  'markConversationRead'(
+    parameters?: Parameters<Paths.MarkConversationRead.PathParameters> | null,
+    data?: Paths.MarkConversationRead.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.MarkConversationRead.Responses.$204>
+  /**
+   * addMembers - Add Members
+   */
+  'addMembers'(
+    parameters?: Parameters<Paths.AddMembers.PathParameters> | null,
+    data?: Paths.AddMembers.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.AddMembers.Responses.$200>
+  /**
+   * removeMember - Remove Member
+   */
+  'removeMember'(
+    parameters?: Parameters<Paths.RemoveMember.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RemoveMember.Responses.$204>
+  /**
+   * removeHiddenMembers - Remove Hidden Members
+   * 
+   * Remove the members whom `members` leaves out because of a block or suspension.
+   */
+  'removeHiddenMembers'(
+    parameters?: Parameters<Paths.RemoveHiddenMembers.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.RemoveHiddenMembers.Responses.$204>
+  /**
+   * listMessages - List Messages
+   * 
+   * Newest first. `before`, `after` and `around` take a message's `sequence`.
+   */
+  'listMessages'(
+    parameters?: Parameters<Paths.ListMessages.QueryParameters & Paths.ListMessages.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListMessages.Responses.$200>
+  /**
+   * listMessageChanges - List Message Changes
+   * 
+   * The messages that were sent, deleted, hidden or reacted to since `afterVersion`.
+   */
+  'listMessageChanges'(
+    parameters?: Parameters<Paths.ListMessageChanges.QueryParameters & Paths.ListMessageChanges.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListMessageChanges.Responses.$200>
   /**
    * listNotifications - List Notifications
    */
@@ -3064,6 +3942,140 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.UnlikeComment.Responses.$200>
   }
+  ['/conversations']: {
+    /**
+     * listConversations - List Conversations
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListConversations.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListConversations.Responses.$200>
+    /**
+     * createConversation - Create Conversation
+     * 
+     * One member opens the pair's direct conversation; more create a group, which needs `name`.
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.CreateConversation.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateConversation.Responses.$201>
+  }
+  ['/conversations/counts']: {
+    /**
+     * getConversationCounts - Get Conversation Counts
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetConversationCounts.Responses.$200>
+  }
+  ['/conversations/{id}']: {
+    /**
+     * getConversation - Get Conversation
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetConversation.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.GetConversation.Responses.$200>
+    /**
+     * renameGroup - Rename Group
+     */
+    'patch'(
+      parameters?: Parameters<Paths.RenameGroup.PathParameters> | null,
+      data?: Paths.RenameGroup.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RenameGroup.Responses.$200>
+    /**
+     * leaveConversation - Leave Conversation
+     * 
+     * Leave a group, or delete a request or direct conversation for the signed-in user alone.
+     */
+    'delete'(
+      parameters?: Parameters<Paths.LeaveConversation.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.LeaveConversation.Responses.$204>
+  }
+  ['/conversations/{id}/accept']: {
+    /**
+     * acceptRequest - Accept Request
+     */
+    'post'(
+      parameters?: Parameters<Paths.AcceptRequest.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.AcceptRequest.Responses.$200>
+  }
+  ['/conversations/{id}/read']: {
+    /**
+     * markConversationRead - Mark Conversation Read
+     */
+    'put'(
+      parameters?: Parameters<Paths.MarkConversationRead.PathParameters> | null,
+      data?: Paths.MarkConversationRead.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.MarkConversationRead.Responses.$204>
+  }
+  ['/conversations/{id}/members']: {
+    /**
+     * addMembers - Add Members
+     */
+    'post'(
+      parameters?: Parameters<Paths.AddMembers.PathParameters> | null,
+      data?: Paths.AddMembers.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.AddMembers.Responses.$200>
+  }
+  ['/conversations/{id}/members/{userId}']: {
+    /**
+     * removeMember - Remove Member
+     */
+    'delete'(
+      parameters?: Parameters<Paths.RemoveMember.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RemoveMember.Responses.$204>
+  }
+  ['/conversations/{id}/hidden-members']: {
+    /**
+     * removeHiddenMembers - Remove Hidden Members
+     * 
+     * Remove the members whom `members` leaves out because of a block or suspension.
+     */
+    'delete'(
+      parameters?: Parameters<Paths.RemoveHiddenMembers.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.RemoveHiddenMembers.Responses.$204>
+  }
+  ['/conversations/{id}/messages']: {
+    /**
+     * listMessages - List Messages
+     * 
+     * Newest first. `before`, `after` and `around` take a message's `sequence`.
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListMessages.QueryParameters & Paths.ListMessages.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListMessages.Responses.$200>
+  }
+  ['/conversations/{id}/message-changes']: {
+    /**
+     * listMessageChanges - List Message Changes
+     * 
+     * The messages that were sent, deleted, hidden or reacted to since `afterVersion`.
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListMessageChanges.QueryParameters & Paths.ListMessageChanges.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListMessageChanges.Responses.$200>
+  }
   ['/notifications']: {
     /**
      * listNotifications - List Notifications
@@ -3420,6 +4432,12 @@ export type CommentState = Components.Schemas.CommentState;
 export type CommentThread = Components.Schemas.CommentThread;
 export type CommentView = Components.Schemas.CommentView;
 export type CommentWithThread = Components.Schemas.CommentWithThread;
+export type ConversationChange = Components.Schemas.ConversationChange;
+export type ConversationCounts = Components.Schemas.ConversationCounts;
+export type ConversationCreate = Components.Schemas.ConversationCreate;
+export type ConversationDetail = Components.Schemas.ConversationDetail;
+export type ConversationKind = Components.Schemas.ConversationKind;
+export type ConversationUpdate = Components.Schemas.ConversationUpdate;
 export type Demographics = Components.Schemas.Demographics;
 export type DilemmaCard = Components.Schemas.DilemmaCard;
 export type DilemmaCreate = Components.Schemas.DilemmaCreate;
@@ -3440,6 +4458,17 @@ export type LadderPeriod = Components.Schemas.LadderPeriod;
 export type Locale = Components.Schemas.Locale;
 export type MediaItem = Components.Schemas.MediaItem;
 export type MediaKind = Components.Schemas.MediaKind;
+export type Member = Components.Schemas.Member;
+export type MembersAdd = Components.Schemas.MembersAdd;
+export type MembershipState = Components.Schemas.MembershipState;
+export type Message = Components.Schemas.Message;
+export type MessageChanges = Components.Schemas.MessageChanges;
+export type MessageDelete = Components.Schemas.MessageDelete;
+export type MessagePage = Components.Schemas.MessagePage;
+export type MessageReaction = Components.Schemas.MessageReaction;
+export type MessageSend = Components.Schemas.MessageSend;
+export type MessageStatus = Components.Schemas.MessageStatus;
+export type MessageSummary = Components.Schemas.MessageSummary;
 export type NotificationKind = Components.Schemas.NotificationKind;
 export type NotificationPublic = Components.Schemas.NotificationPublic;
 export type NotificationReadRequest = Components.Schemas.NotificationReadRequest;
@@ -3451,6 +4480,7 @@ export type Outcome = Components.Schemas.Outcome;
 export type OutcomeUpdate = Components.Schemas.OutcomeUpdate;
 export type Page_CommentThread_ = Components.Schemas.PageCommentThread;
 export type Page_CommentView_ = Components.Schemas.PageCommentView;
+export type Page_ConversationDetail_ = Components.Schemas.PageConversationDetail;
 export type Page_DilemmaCard_ = Components.Schemas.PageDilemmaCard;
 export type Page_NotificationPublic_ = Components.Schemas.PageNotificationPublic;
 export type Page_UserListItem_ = Components.Schemas.PageUserListItem;
@@ -3460,10 +4490,15 @@ export type PasswordResetConfirmation = Components.Schemas.PasswordResetConfirma
 export type PasswordResetRequest = Components.Schemas.PasswordResetRequest;
 export type PopularTag = Components.Schemas.PopularTag;
 export type PopularTags = Components.Schemas.PopularTags;
+export type PresenceChange = Components.Schemas.PresenceChange;
+export type PresencePing = Components.Schemas.PresencePing;
 export type Profile = Components.Schemas.Profile;
 export type PushTokenRegistration = Components.Schemas.PushTokenRegistration;
 export type Rank = Components.Schemas.Rank;
 export type RankThreshold = Components.Schemas.RankThreshold;
+export type ReactionSet = Components.Schemas.ReactionSet;
+export type ReadPosition = Components.Schemas.ReadPosition;
+export type ReadPositionUpdate = Components.Schemas.ReadPositionUpdate;
 export type Results = Components.Schemas.Results;
 export type ResultsSubscription = Components.Schemas.ResultsSubscription;
 export type ResultsUpdate = Components.Schemas.ResultsUpdate;
@@ -3473,6 +4508,8 @@ export type ShareLinkDetails = Components.Schemas.ShareLinkDetails;
 export type SignInRequest = Components.Schemas.SignInRequest;
 export type Significance = Components.Schemas.Significance;
 export type SupportContact = Components.Schemas.SupportContact;
+export type TypingActivity = Components.Schemas.TypingActivity;
+export type TypingSend = Components.Schemas.TypingSend;
 export type UnreadNotificationCount = Components.Schemas.UnreadNotificationCount;
 export type UserListItem = Components.Schemas.UserListItem;
 export type UserStatus = Components.Schemas.UserStatus;

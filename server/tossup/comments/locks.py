@@ -8,7 +8,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, literal, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, any_, literal, select
 from sqlmodel import col
 
 from tossup.comments.visibility import SELECT_VISIBLE_DILEMMA
@@ -21,9 +21,9 @@ from tossup.models.dilemmas import Dilemma
 _LOCK_VISIBLE_DILEMMA = SELECT_VISIBLE_DILEMMA.with_for_update(of=Dilemma, key_share=True)
 
 
-def is_any_of(column: Any, ids: Iterable[UUID]) -> ColumnElement[bool]:
+def is_any_of(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """`IN` with one array parameter, which has no limit on the number of `ids`."""
-    return any_(literal(list(ids), UUID_ARRAY)) == column
+    return column == any_(literal(list(ids), UUID_ARRAY))
 
 
 async def lock_visible_dilemma(

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import ColumnElement, exists, or_, select
 from sqlmodel import col
 
 from tossup.access.predicates import is_blocked_between
@@ -44,7 +44,7 @@ async def _select_recipients(
 ) -> list[UUID]:
     """Keep the users who can open the thread and, if the dilemma is unlisted, already know it."""
     user_id = col(User.id)
-    conditions = [user_id.in_(user_ids)]
+    conditions: list[ColumnElement[bool]] = [user_id.in_(user_ids)]
     if target:
         conditions.append(~is_blocked_between(user_id, target.thread_author_id))
     if dilemma.visibility is Visibility.UNLISTED:

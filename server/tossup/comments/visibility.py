@@ -15,7 +15,7 @@ from tossup.access.predicates import (
 )
 from tossup.core.context import Context
 from tossup.core.errors import NotFoundError
-from tossup.core.sql import inline_constant
+from tossup.core.sql import AnySelect, inline_constant
 from tossup.models.comments import Comment, CommentState
 from tossup.models.dilemmas import Dilemma
 from tossup.models.users import User
@@ -59,7 +59,7 @@ SELECT_VISIBLE_DILEMMA = (
     .where(col(Dilemma.id) == bindparam("dilemma_id"), is_dilemma_visible(Dilemma, User))
 )
 
-_SELECT_ACCESSIBLE_COMMENT = (
+_SELECT_ACCESSIBLE_COMMENT: AnySelect = (
     select(
         col(Comment.id),
         col(Comment.dilemma_id),

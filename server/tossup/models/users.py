@@ -66,7 +66,7 @@ class User(SQLModel, table=True):
 
 def _remove_matches(value: Any, pattern: str) -> ColumnElement[str]:
     # PostgreSQL uses an expression index only if the statement spells out the same constants.
-    constants = (literal_column(f"'{constant}'::text") for constant in (pattern, "", "g"))
+    constants = (literal_column(f"'{part}'::text", String) for part in (pattern, "", "g"))
     return func.regexp_replace(value, *constants)
 
 

@@ -34,6 +34,6 @@ def create_dev_app(settings: Settings) -> FastAPI:
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1)(:\d+)?",
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["X-Server-Time", "Retry-After", "Content-Disposition"],
+        expose_headers=["Retry-After", "Content-Disposition"],
     )
     return app

@@ -15,7 +15,6 @@ from tossup.core.error_handlers import ERROR_RESPONSES, add_error_handlers
 from tossup.core.jobs import run_job_periodically
 from tossup.core.openapi import add_socket_events
 from tossup.core.runtime import Runtime, Services
-from tossup.core.server_time import ServerTimeMiddleware
 from tossup.core.settings import Settings
 from tossup.features import FEATURES, MINUTE_JOBS
 
@@ -58,7 +57,6 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
             app.include_router(router)
     app.include_router(health.router)
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=max_bytes_by_path)
-    app.add_middleware(ServerTimeMiddleware, clock=services.clock)
     add_error_handlers(app)
 
     SocketDispatcher(runtime, FEATURES).register_handlers()

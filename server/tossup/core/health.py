@@ -1,4 +1,4 @@
-"""The health check, which the app also uses to detect connectivity."""
+"""The health check, which the app also uses to detect connectivity and clock offset."""
 
 from datetime import datetime
 

@@ -21,7 +21,9 @@ function registerApp(platformServices) {
 
 // Each module is loaded on its own platform only: several phone libraries throw on import in a browser.
 if (Platform.OS === 'web') {
-  require('./browser/browserServices').createBrowserServices().then(registerApp)
+  const { createBrowserServices } = require('./browser/browserServices')
+  createBrowserServices().then(registerApp)
 } else {
-  registerApp(require('./expoGoServices').expoGoServices)
+  const { expoGoServices } = require('./expoGoServices')
+  registerApp(expoGoServices)
 }

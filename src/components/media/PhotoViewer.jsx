@@ -45,7 +45,7 @@ function ViewerModal({ photos, initialIndex, onClose }) {
   const renderPage = (photo, photoIndex) =>
     Math.abs(photoIndex - index) <= 1 && (
       <View key={photo.url} style={[styles.page, { left: photoIndex * width, width }]}>
-        <Animated.View testID={`viewer-page-${photoIndex}`} style={[styles.fill, zoomStyle]}>
+        <Animated.View style={[styles.fill, zoomStyle]}>
           <MediaImage
             media={photo}
             variant="full"

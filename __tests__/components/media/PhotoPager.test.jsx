@@ -1,0 +1,82 @@
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { Image } from 'expo-image'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+
+import { PhotoPager } from '../../../src/components/media/PhotoPager'
+import { buildMedia } from '../../support/factories/media'
+import { renderScreen } from '../../support/render'
+import { SERVER_URL } from '../../support/services'
+import { advanceTime } from '../../support/time'
+
+const PHOTOS = Array.from({ length: 4 }, () => buildMedia())
+
+const press = (name) => userEvent.press(screen.getByRole('button', { name }))
+const getImageUris = () => screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)
+const getViewedLabel = () => screen.queryByRole('img', { name: /^Photo/ })?.props['aria-label']
+
+async function openViewer(position) {
+  await renderScreen(<PhotoPager photos={PHOTOS} />)
+  await press(`Open photo ${position} of 4`)
+}
+
+async function fireGesture(testId, event) {
+  act(() => fireGestureHandler(getByGestureTestId(testId), [{}, {}, event, event]))
+  await advanceTime(300)
+}
+
+const drag = (translationX, translationY) => fireGesture('viewer-pan', { translationX, translationY, velocityX: 0, velocityY: 0 })
+
+test('loads only the thumbnails of the current page and its neighbours', async () => {
+  await renderScreen(<PhotoPager photos={PHOTOS} />)
+
+  expect(getImageUris()).toEqual(PHOTOS.slice(0, 2).map(({ thumbnailUrl }) => `${SERVER_URL}${thumbnailUrl}`))
+})
+
+test('the position indicator follows the scroll position', async () => {
+  await renderScreen(<PhotoPager photos={PHOTOS} />)
+
+  fireEvent.scroll(screen.getByRole('button', { name: 'Open photo 1 of 4' }), {
+    nativeEvent: { contentOffset: { x: 600 }, layoutMeasurement: { width: 300 } },
+  })
+
+  expect(screen.getByText('3/4', { includeHiddenElements: true })).toBeOnTheScreen()
+})
+
+test('the viewer opens on the tapped photo at full size', async () => {
+  await openViewer(2)
+
+  expect(getViewedLabel()).toBe('Photo 2 of 4')
+  expect(getImageUris()).toContain(`${SERVER_URL}${PHOTOS[1].url}`)
+})
+
+test('the viewer has buttons that page up to the last photo', async () => {
+  await openViewer(3)
+
+  await press('Next photo')
+
+  expect(getViewedLabel()).toBe('Photo 4 of 4')
+  expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled()
+})
+
+test.each([
+  ['a long swipe left shows the next photo', -300, 0, 'Photo 3 of 4'],
+  ['a long swipe right shows the previous photo', 300, 0, 'Photo 1 of 4'],
+  ['a short swipe stays on the photo', -40, 0, 'Photo 2 of 4'],
+  ['a short swipe down keeps the viewer open', 0, 40, 'Photo 2 of 4'],
+  ['a long swipe down dismisses the viewer', 0, 300, undefined],
+])('%s', async (_description, translationX, translationY, expectedLabel) => {
+  await openViewer(2)
+
+  await drag(translationX, translationY)
+
+  expect(getViewedLabel()).toBe(expectedLabel)
+})
+
+test('after a pinch, a swipe moves the photo instead of dismissing it', async () => {
+  await openViewer(2)
+
+  await fireGesture('viewer-pinch', { scale: 2, focalX: 100, focalY: 100 })
+  await drag(0, 300)
+
+  expect(getViewedLabel()).toBe('Photo 2 of 4')
+})

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
 import { dilemmaKeys } from '../../src/api/queryKeys/dilemmas'
-import { fillDraft, getPostButton, getPostedBodies, press, renderCompose, typeInto } from '../support/compose'
+import {
+  fillDraft,
+  getPostButton,
+  getPostedBodies,
+  press,
+  renderCompose,
+  typeInto,
+} from '../support/compose'
 import { setOnline } from '../support/device'
 import { apiError, network, networkError } from '../support/network'
 import { killApp } from '../support/render'
@@ -148,7 +155,10 @@ describe('posting', () => {
   })
 
   test('the daily limit is explained and the draft stays', async () => {
-    network.on('createDilemma', apiError(429, 'rate_limited', { limit: 'dilemmas', retryAfterSeconds: 7200 }))
+    network.on(
+      'createDilemma',
+      apiError(429, 'rate_limited', { limit: 'dilemmas', retryAfterSeconds: 7200 }),
+    )
     await renderCompose()
     fillDraft()
 

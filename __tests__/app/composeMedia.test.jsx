@@ -1,7 +1,16 @@
 import { act, screen } from '@testing-library/react-native'
 
 import {
-  acceptUpload, fillDraft, getPostButton, getPostedBodies, getUploadedName, pickAssets, pickPhotos, press, renderCompose, typeInto,
+  acceptUpload,
+  fillDraft,
+  getPostButton,
+  getPostedBodies,
+  getUploadedName,
+  pickAssets,
+  pickPhotos,
+  press,
+  renderCompose,
+  typeInto,
 } from '../support/compose'
 import { setOnline } from '../support/device'
 import { buildDilemma } from '../support/factories/dilemmas'
@@ -48,7 +57,10 @@ describe('photos', () => {
     await press('Photo 2 of 2', 'radio')
     await press('Post')
 
-    expect(getPostedBodies()[0].options.map(({ mediaId }) => mediaId)).toEqual(['id-b.jpg', 'id-a.jpg'])
+    expect(getPostedBodies()[0].options.map(({ mediaId }) => mediaId)).toEqual([
+      'id-b.jpg',
+      'id-a.jpg',
+    ])
   })
 
   test('need a label when they are options', async () => {
@@ -109,7 +121,9 @@ describe('an upload', () => {
     await advanceTime(120_000)
     act(() => network.requests('uploadMedia')[0].onUploadProgress({ progress: 0.4 }))
 
-    expect(screen.getByRole('progressbar', { name: 'Uploading photo 1' })).toHaveAccessibilityValue({ now: 40 })
+    expect(screen.getByRole('progressbar', { name: 'Uploading photo 1' })).toHaveAccessibilityValue(
+      { now: 40 },
+    )
   })
 
   test('that is cancelled lets the next one start', async () => {
@@ -125,7 +139,10 @@ describe('an upload', () => {
 
   test('in progress delays the post until it finishes', async () => {
     let finishUpload
-    network.on('uploadMedia', (request) => new Promise((resolve) => (finishUpload = () => resolve(acceptUpload(request)))))
+    network.on(
+      'uploadMedia',
+      (request) => new Promise((resolve) => (finishUpload = () => resolve(acceptUpload(request)))),
+    )
     await renderWithPhotos(['a.jpg'])
 
     await press('Post')
@@ -148,7 +165,11 @@ describe('an upload', () => {
   })
 
   test('that failed is the only one retried', async () => {
-    network.on('uploadMedia', (request) => (getUploadedName(request) === 'b.jpg' ? apiError(500, 'internal_error') : acceptUpload(request)))
+    network.on('uploadMedia', (request) =>
+      getUploadedName(request) === 'b.jpg'
+        ? apiError(500, 'internal_error')
+        : acceptUpload(request),
+    )
     await renderWithPhotos(['a.jpg', 'b.jpg', 'c.jpg'])
     expect(screen.getByRole('alert')).toHaveTextContent(/1 photo didn’t upload/)
 

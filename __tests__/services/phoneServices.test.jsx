@@ -29,7 +29,9 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
 }))
 jest.mock('expo-secure-store', () => ({ getItemAsync: jest.fn(), setItemAsync: jest.fn() }))
-jest.mock('react-native-compressor', () => ({ Video: { compress: jest.fn(), cancelCompression: jest.fn() } }))
+jest.mock('react-native-compressor', () => ({
+  Video: { compress: jest.fn(), cancelCompression: jest.fn() },
+}))
 
 const { DatePicker, mediaPicker, push, sharing, tokenStorage } = phoneServices
 const isAndroid = Platform.OS === 'android'
@@ -49,13 +51,17 @@ test('a shared link is part of the message on Android and a separate item on iOS
 
   expect(result).toBe('dismissed')
   expect(Share.share).toHaveBeenCalledWith(
-    isAndroid ? { message: 'Vote\nhttps://tossup.test/s/1' } : { message: 'Vote', url: 'https://tossup.test/s/1' },
+    isAndroid
+      ? { message: 'Vote\nhttps://tossup.test/s/1' }
+      : { message: 'Vote', url: 'https://tossup.test/s/1' },
   )
 })
 
 test('the date picker reports the local calendar date, and only the Android dialog then closes', async () => {
   const callbacks = { onChange: jest.fn(), onDismiss: jest.fn() }
-  await renderScreen(<DatePicker value="" initialValue="2000-01-01" maximumDate="2027-01-01" {...callbacks} />)
+  await renderScreen(
+    <DatePicker value="" initialValue="2000-01-01" maximumDate="2027-01-01" {...callbacks} />,
+  )
 
   screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(1995, 3, 4, 23, 30))
 
@@ -108,14 +114,18 @@ describe('push', () => {
   })
 
   test('a build without push credentials has no token', async () => {
-    Notifications.getDevicePushTokenAsync.mockRejectedValue(new Error('Firebase is not initialised'))
+    Notifications.getDevicePushTokenAsync.mockRejectedValue(
+      new Error('Firebase is not initialised'),
+    )
 
     expect(await push.getToken()).toBeNull()
   })
 
   test('the tap that launched the app is delivered and cleared', () => {
     const data = { kind: 'vote' }
-    Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: { data } } } })
+    Notifications.getLastNotificationResponse.mockReturnValue({
+      notification: { request: { content: { data } } },
+    })
     const onTap = jest.fn()
 
     push.subscribeToTaps(onTap)

@@ -45,4 +45,8 @@ export async function pickAssets(services, assets) {
   await press(/Photos or video|Add more photos/)
 }
 
-export const pickPhotos = (services, names) => pickAssets(services, names.map((name) => buildPhotoAsset(name)))
+export const pickPhotos = (services, names) =>
+  pickAssets(
+    services,
+    names.map((name) => buildPhotoAsset(name)),
+  )

@@ -20,16 +20,19 @@ async function openViewer(position) {
 }
 
 async function fireGesture(testId, event) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), [{}, {}, event, event]))
+  act(() => fireGestureHandler(getByGestureTestId(testId), [event, event, event, event]))
   await advanceTime(300)
 }
 
-const drag = (translationX, translationY) => fireGesture('viewer-pan', { translationX, translationY, velocityX: 0, velocityY: 0 })
+const drag = (translationX, translationY) =>
+  fireGesture('viewer-pan', { translationX, translationY, velocityX: 0, velocityY: 0 })
 
 test('loads only the thumbnails of the current page and its neighbours', async () => {
   await renderScreen(<PhotoPager photos={PHOTOS} />)
 
-  expect(getImageUris()).toEqual(PHOTOS.slice(0, 2).map(({ thumbnailUrl }) => `${SERVER_URL}${thumbnailUrl}`))
+  expect(getImageUris()).toEqual(
+    PHOTOS.slice(0, 2).map(({ thumbnailUrl }) => `${SERVER_URL}${thumbnailUrl}`),
+  )
 })
 
 test('the position indicator follows the scroll position', async () => {

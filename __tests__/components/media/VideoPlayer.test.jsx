@@ -9,7 +9,8 @@ import { SERVER_URL } from '../../support/services'
 import { advanceTime } from '../../support/time'
 
 const buildVideo = () => buildMedia({ kind: 'video', durationSec: 40 })
-const getPlayer = () => screen.getByTestId('video-view', { includeHiddenElements: true }).props.player
+const getPlayer = () =>
+  screen.getByTestId('video-view', { includeHiddenElements: true }).props.player
 const emit = (eventName, payload) => act(() => getPlayer().emit(eventName, payload))
 const press = (name) => userEvent.press(screen.getAllByRole('button', { name })[0])
 
@@ -28,7 +29,11 @@ test('creates no native player before the first play', async () => {
 test('plays, mutes and pauses', async () => {
   const video = buildVideo()
   await renderPlaying(video)
-  expect(getPlayer()).toMatchObject({ uri: `${SERVER_URL}${video.url}`, playing: true, muted: false })
+  expect(getPlayer()).toMatchObject({
+    uri: `${SERVER_URL}${video.url}`,
+    playing: true,
+    muted: false,
+  })
 
   await press('Mute')
   await press('Pause video')
@@ -59,7 +64,9 @@ test('dragging the scrub bar seeks without stopping playback', async () => {
 test('a screen reader seeks in tenths', async () => {
   await renderScreen(<VideoPlayer video={buildVideo()} />)
 
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  })
 
   expect(getPlayer()).toMatchObject({ currentTime: 4, playing: false })
 })

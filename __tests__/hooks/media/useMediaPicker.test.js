@@ -16,7 +16,12 @@ async function renderPicker(assets, serviceOverrides) {
   async function startPick(options, method = 'pickMedia') {
     let promise
     act(() => {
-      promise = result.current[method]({ source: 'library', selectionLimit: 10, allowsVideo: true, ...options })
+      promise = result.current[method]({
+        source: 'library',
+        selectionLimit: 10,
+        allowsVideo: true,
+        ...options,
+      })
     })
     await flushUpdates()
     return () => promise
@@ -31,13 +36,17 @@ test.each([
   ['image/heic', 'image/jpeg'],
   ['image/png', 'image/webp'],
 ])('a 12-megapixel %s is resized to 2048 pixels as %s', async (mimeType, expectedMimeType) => {
-  const { pick } = await renderPicker([buildPhotoAsset('large', { mimeType, width: 3024, height: 4032 })])
+  const { pick } = await renderPicker([
+    buildPhotoAsset('large', { mimeType, width: 3024, height: 4032 }),
+  ])
 
   expect(await pick()).toMatchObject([{ kind: 'photo', mimeType: expectedMimeType, height: 2048 }])
 })
 
 test('a GIF is never re-encoded', async () => {
-  const { pick } = await renderPicker([buildPhotoAsset('wide.gif', { mimeType: 'image/gif', width: 3000 })])
+  const { pick } = await renderPicker([
+    buildPhotoAsset('wide.gif', { mimeType: 'image/gif', width: 3000 }),
+  ])
 
   expect(await pick()).toMatchObject([{ key: 'wide.gif', kind: 'gif', width: 3000 }])
 })
@@ -117,7 +126,9 @@ test.each([
   ['library', 'Allow access to your photos'],
   ['camera', 'Allow access to your camera'],
 ])('a denied %s permission is explained with a way to the settings', async (source, title) => {
-  const { services, startPick } = await renderPicker([], { mediaPicker: { requestPermission: async () => false } })
+  const { services, startPick } = await renderPicker([], {
+    mediaPicker: { requestPermission: async () => false },
+  })
   await startPick({ source, allowsVideo: false })
   expect(screen.getByText(title)).toBeOnTheScreen()
 
@@ -144,5 +155,7 @@ test('the source menu opens the chosen source', async () => {
 
   await press('Take a photo')
 
-  expect(services.mediaPicker.pickAssets).toHaveBeenCalledWith(expect.objectContaining({ source: 'camera', mediaTypes: ['images'] }))
+  expect(services.mediaPicker.pickAssets).toHaveBeenCalledWith(
+    expect.objectContaining({ source: 'camera', mediaTypes: ['images'] }),
+  )
 })

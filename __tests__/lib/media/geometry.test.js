@@ -1,4 +1,9 @@
-import { clampOffset, getFittedSize, getFrameAspectRatio, getZoomedOffset } from '../../../src/lib/media/geometry'
+import {
+  clampOffset,
+  getFittedSize,
+  getFrameAspectRatio,
+  getZoomedOffset,
+} from '../../../src/lib/media/geometry'
 
 const VIEWPORT = { width: 400, height: 800 }
 

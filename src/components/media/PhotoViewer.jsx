@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, StyleSheet, View } from 'react-native'
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { radii, spacing } from '../../constants/theme'
 import { useViewerGestures } from '../../hooks/media/useViewerGestures'
@@ -31,7 +31,7 @@ function ViewerModal({ photos, initialIndex, onClose }) {
   const { t } = useTranslation('media')
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const { width, height } = useSafeAreaFrame()
+  const { width, height } = useWindowDimensions()
   const [index, setIndex] = useState(initialIndex)
   const { gesture, showPage, stripStyle, zoomStyle, backdropStyle } = useViewerGestures({
     photos,

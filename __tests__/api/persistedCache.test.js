@@ -1,15 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { QueryObserver } from '@tanstack/react-query'
+import { focusManager, QueryObserver } from '@tanstack/react-query'
 import range from 'lodash/range'
 
 import {
   createPersistedCache,
   getCacheStorageKey,
   MAX_PERSISTED_LENGTH,
-  MAX_PERSISTED_PAGE_COUNT,
   MAX_PERSISTED_QUERY_COUNT,
 } from '../../src/api/persistedCache'
-import { createQueryClient } from '../../src/api/queryClient'
+import { createQueryClient, RETAINED_PAGE_COUNT } from '../../src/api/queryClient'
 import { buildPage } from '../support/network'
 
 const STORAGE_KEY = getCacheStorageKey('ana')
@@ -51,7 +50,29 @@ test.each([1000, 10_000])('keeps the first pages of a list of %i items', async (
 
   const { pages } = (await restoreCache()).getQueryData(['list'])
 
-  expect(pages).toEqual(data.pages.slice(0, MAX_PERSISTED_PAGE_COUNT))
+  expect(pages).toEqual(data.pages.slice(0, RETAINED_PAGE_COUNT))
+})
+
+test('drops the later pages of a list from memory when its last screen unmounts', () => {
+  const queryClient = createQueryClient()
+  queryClient.setQueryData(['list'], buildPagedData(1000))
+  const unsubscribe = new QueryObserver(queryClient, { queryKey: ['list'] }).subscribe(() => {})
+
+  unsubscribe()
+
+  expect(queryClient.getQueryData(['list']).pages).toHaveLength(RETAINED_PAGE_COUNT)
+})
+
+test('saves at once when the app enters the background', async () => {
+  const queryClient = createQueryClient()
+  const stopSaving = createPersistedCache(queryClient, 'ana').startSaving()
+  queryClient.setQueryData(['feed'], 'feed')
+
+  focusManager.setFocused(false)
+  await jest.advanceTimersByTimeAsync(0)
+  stopSaving()
+
+  expect((await restoreCache()).getQueryData(['feed'])).toBe('feed')
 })
 
 test('keeps the most recent queries', async () => {

@@ -1,3 +1,6 @@
+import { expect } from './fixtures'
+import { getOfflineBanner } from './offline'
+
 export async function submitAboutStep(page, { birthDate = '1998-04-04' } = {}) {
   await page.getByRole('button', { name: /^Birth date/ }).click()
   await page.getByLabel('Birth date', { exact: true }).fill(birthDate)
@@ -19,6 +22,7 @@ export async function fillCredentialsStep(page, { email, password }) {
 export async function signIn(page, user) {
   await page.getByRole('button', { name: 'Sign in' }).click()
   await fillCredentialsStep(page, user)
+  await expect(getOfflineBanner(page)).toBeHidden()
   await page.getByLabel('Password', { exact: true }).press('Enter')
   await page.getByRole('tab', { name: 'Feed' }).waitFor()
 }

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { focusManager } from '@tanstack/react-query'
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -7,12 +8,11 @@ import orderBy from 'lodash/orderBy'
 import throttle from 'lodash/throttle'
 
 import { truncatePages } from '../lib/pages'
-import { CACHE_MAX_AGE_MS } from './queryClient'
+import { CACHE_MAX_AGE_MS, RETAINED_PAGE_COUNT } from './queryClient'
 
 /** Increment when a cached response or query key changes shape. Older caches are discarded. */
 export const CACHE_VERSION = '1'
 export const MAX_PERSISTED_QUERY_COUNT = 60
-export const MAX_PERSISTED_PAGE_COUNT = 2
 /** Android's AsyncStorage cannot read a value above 2 MB, and a UTF-16 unit takes up to 3 bytes. */
 export const MAX_PERSISTED_LENGTH = 650_000
 const SAVE_INTERVAL_MS = 1000
@@ -26,7 +26,7 @@ export function getCacheStorageKey(accountId) {
 function toPersistedQuery(query) {
   const state = {
     ...query.state,
-    data: truncatePages(query.state.data, MAX_PERSISTED_PAGE_COUNT),
+    data: truncatePages(query.state.data, RETAINED_PAGE_COUNT),
     status: 'success',
     error: null,
     fetchFailureReason: null,
@@ -89,11 +89,14 @@ export function createPersistedCache(queryClient, accountId) {
         SAVE_INTERVAL_MS,
         { leading: false },
       )
-      const unsubscribe = queryClient.getQueryCache().subscribe(({ type }) => {
+      const unsubscribeFromCache = queryClient.getQueryCache().subscribe(({ type }) => {
         if (type === 'updated' || type === 'removed') save()
       })
+      // Timers stop in the background, where the system may end the app.
+      const unsubscribeFromFocus = focusManager.subscribe(save.flush)
       return () => {
-        unsubscribe()
+        unsubscribeFromCache()
+        unsubscribeFromFocus()
         save.cancel()
       }
     },

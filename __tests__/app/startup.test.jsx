@@ -1,3 +1,5 @@
+import 'expo-router/testing-library'
+
 import { render, screen, userEvent } from '@testing-library/react-native'
 
 import { Root } from '../../src/Root'

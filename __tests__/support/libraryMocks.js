@@ -31,7 +31,8 @@ jest.mock('socket.io-client', () => ({
   io: (...args) => require('./socket').createSocket(...args),
 }))
 
-// expo-router's testing library installs Reanimated's mock, which lacks useReducedMotion.
+// expo-router's testing library installs the same mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'))
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,

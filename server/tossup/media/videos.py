@@ -54,7 +54,8 @@ class _VideoTrack:
         # 4:2:0 chroma subsampling requires even dimensions.
         width, height = (max(2, side - side % 2) for side in size)
         rotation = first_frame.rotation % 360
-        frame_rate = min(max(source.guessed_rate or 0, _MIN_FRAME_RATE), _MAX_FRAME_RATE)
+        source_rate = Fraction(str(source.guessed_rate or 0))
+        frame_rate = min(max(source_rate, _MIN_FRAME_RATE), _MAX_FRAME_RATE)
         is_hdr = first_frame.color_trc in _HDR_TRANSFERS
 
         filters: list[tuple[str, str | None]] = [
@@ -71,7 +72,7 @@ class _VideoTrack:
         ).configure()
 
         self._output = output
-        self._frame_rate = Fraction(frame_rate)
+        self._frame_rate = frame_rate
         self._frame_count = 0
         self.poster_frame: av.VideoFrame | None = None
         self._stream = output.add_stream("libx264", rate=self._frame_rate, options=_X264_OPTIONS)

@@ -79,7 +79,7 @@ def draw_city() -> Canvas:
                 canvas.fill_box(color, (left, y, left + 1.4, y + 2))
     canvas.fill_gradient("#4a3f8a", "#1f1c47", 65, 75)
     for x in range(4, 100, 9):
-        y = random.uniform(67, 73)
+        y = random.randrange(67, 74)
         canvas.stroke_path("#e8b673", 0.4, [(x, y), (x + 4, y)])
     return canvas
 

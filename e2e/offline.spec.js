@@ -57,7 +57,9 @@ test('a restart while the server is unreachable keeps the cache and the queue', 
   await queueVote(page)
   await waitUntilStored(page, 'optionId')
 
-  await page.goto(`/dilemmas/${dilemma.id}`)
+  await page.reload()
+  await getCard(page).getByText(dilemma.text).click()
+  await page.waitForURL(`/dilemmas/${dilemma.id}`)
 
   await expect(getOfflineBanner(page)).toBeVisible()
   await expect(getCard(page).getByText('Vote pending')).toBeVisible()

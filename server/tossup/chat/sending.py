@@ -102,12 +102,14 @@ def _build_store_statement() -> Any:
         insert(ChatMessage)
         .from_select(list(values), source)
         .on_conflict_do_nothing(index_elements=["sender_id", "idempotency_key"])
-        .returning(col(ChatMessage.sequence), col(ChatMessage.version))
+        .returning(
+            col(ChatMessage.conversation_id), col(ChatMessage.sequence), col(ChatMessage.version)
+        )
         .cte("new_message")
     )
     conversation = (
         update(Conversation)
-        .where(col(Conversation.id) == CONVERSATION_ID, message.c.sequence.is_not(None))
+        .where(col(Conversation.id) == message.c.conversation_id)
         .values(last_sequence=message.c.sequence, last_version=message.c.version)
         .returning(col(Conversation.id), col(Conversation.last_sequence))
         .cte("updated_conversation")

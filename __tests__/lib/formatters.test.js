@@ -38,7 +38,8 @@ test.each([
 test.each([
   [42, '42s left'],
   [48 * 60, '48m left'],
-  [3599, '1h left'],
+  [90 * 60, '90m left'],
+  [86_400 - 5, '24h left'],
   [22 * 3600, '22h left'],
   [3 * 86_400 - 5, '3d left'],
 ])('formatTimeRemaining of %d seconds is %s', (seconds, expected) => {

@@ -1,4 +1,4 @@
-import { updateCachedEntity } from './entityCache'
+import { removeCachedEntities, updateCachedEntity } from './entityCache'
 import { dilemmaKeys } from './queryKeys/dilemmas'
 
 /**
@@ -26,14 +26,23 @@ export function updateCachedDilemma(queryClient, update) {
   })
 }
 
-/** Returns the options of the query for one dilemma, whose response also refreshes its other copies. */
+/**
+ * Returns the options of the query for one dilemma. Its response also refreshes the dilemma's other
+ * copies, and a 404 takes it off every list.
+ */
 export function createDilemmaQueryOptions({ api, queryClient }, id) {
   return {
     queryKey: dilemmaKeys.detail(id),
+    staleTime: 0,
     async queryFn() {
-      const { data } = await api.getDilemma({ id })
-      updateCachedDilemma(queryClient, data)
-      return data
+      try {
+        const { data } = await api.getDilemma({ id })
+        updateCachedDilemma(queryClient, data)
+        return data
+      } catch (error) {
+        if (error.status === 404) removeCachedEntities(queryClient, (entity) => entity.id === id)
+        throw error
+      }
     },
   }
 }

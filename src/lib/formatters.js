@@ -49,14 +49,12 @@ export function formatRelativeTime(timestamp, nowMs = Date.now()) {
   return formatInUnit(seconds, findLargestUnit(seconds), 'short')
 }
 
-/** "48m left". Rounds to the nearest unit, so that a new 3-day dilemma reads "3d left". */
+/** "48m left". A unit is used from two of it, so rounding stays small: "90m left", "36h left". */
 export function formatTimeRemaining(remainingMs) {
-  const exactSeconds = Math.max(0, remainingMs / 1000)
-  const unitSeconds = findLargestUnit(exactSeconds).seconds
-  const seconds = Math.round(exactSeconds / unitSeconds) * unitSeconds
-  return i18n.t('time.remaining', {
-    time: formatInUnit(seconds, findLargestUnit(seconds), 'short'),
-  })
+  const seconds = Math.max(0, remainingMs / 1000)
+  const unit = findLargestUnit(seconds / 2)
+  const roundedSeconds = Math.round(seconds / unit.seconds) * unit.seconds
+  return i18n.t('time.remaining', { time: formatInUnit(roundedSeconds, unit, 'short') })
 }
 
 /** The two largest units of a duration: 11400 → "3 h 10 m"; 3600 → "1 h". */

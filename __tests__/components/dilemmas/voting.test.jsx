@@ -73,6 +73,7 @@ test('a vote that arrives too late is explained, and the final results load', as
 
 test('a vote on a deleted dilemma removes its card', async () => {
   network.on('castVote', apiError(404, 'not_found'))
+  network.on('getDilemma', apiError(404, 'not_found'))
   await renderFeed(buildDilemma())
 
   await pressByRole('button', 'Lisbon')

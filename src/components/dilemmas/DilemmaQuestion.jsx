@@ -2,15 +2,13 @@ import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { fonts, spacing } from '../../constants/theme'
+import { fonts, MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { countCodePoints } from '../../lib/text'
 import { Pressable } from '../ui/Pressable'
 import { Text } from '../ui/Text'
 
 // Longer questions are set smaller, so that their options stay on screen.
 const MAX_LARGE_TEXT_LENGTH = 140
-// Extends a line of text to the minimum touch target.
-const TEXT_HIT_SLOP = { top: 10, bottom: 10, left: spacing.xs, right: spacing.xs }
 
 /**
  * The question and its tags.
@@ -40,7 +38,7 @@ export function DilemmaQuestion({ dilemma, onPress }) {
         <Pressable
           role="link"
           accessibilityHint={t('card.openHint')}
-          hitSlop={TEXT_HIT_SLOP}
+          style={styles.questionTarget}
           onPress={onPress}
         >
           {question}
@@ -54,7 +52,7 @@ export function DilemmaQuestion({ dilemma, onPress }) {
             <Pressable
               key={tag}
               role="link"
-              hitSlop={TEXT_HIT_SLOP}
+
               onPress={() => router.push({ pathname: '/tags/[tag]', params: { tag } })}
               style={styles.tag}
             >
@@ -73,6 +71,8 @@ const styles = StyleSheet.create({
   container: { gap: 2 },
   longText: { fontSize: 17, lineHeight: 24 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
-  tag: { maxWidth: '100%' },
+  // Padding that the margin cancels extends a line of text to the minimum touch target.
+  questionTarget: { paddingVertical: spacing.sm, marginVertical: -spacing.sm },
+  tag: { maxWidth: '100%', minWidth: MIN_TOUCH_TARGET, paddingVertical: 10, marginVertical: -10 },
   tagText: { fontFamily: fonts.semiBold, lineHeight: 24 },
 })

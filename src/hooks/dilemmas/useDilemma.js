@@ -12,7 +12,6 @@ export function useDilemma(id, options) {
   const queryClient = useQueryClient()
   return useQuery({
     ...createDilemmaQueryOptions({ api, queryClient }, id),
-    staleTime: 0,
     ...options,
   })
 }

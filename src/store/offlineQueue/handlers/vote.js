@@ -1,7 +1,6 @@
 import { AccessibilityInfo } from 'react-native'
 
 import { createDilemmaQueryOptions, updateCachedDilemma } from '../../../api/dilemmaCache'
-import { removeCachedEntities } from '../../../api/entityCache'
 import { dilemmaKeys } from '../../../api/queryKeys/dilemmas'
 import { i18n } from '../../../i18n'
 import { getDisplayOptions, getStanding } from '../../../lib/dilemmaResults'
@@ -31,15 +30,7 @@ export const voteHandler = {
   },
 
   // A rejection means that the cached dilemma is out of date: closed, voted on elsewhere, or gone.
-  onRejection(error, { payload: { dilemmaId } }, { api, queryClient }) {
-    if (error.status === 404) {
-      removeCachedEntities(queryClient, ({ id }) => id === dilemmaId)
-      queryClient.invalidateQueries({ queryKey: dilemmaKeys.detail(dilemmaId) })
-    } else {
-      queryClient.prefetchQuery({
-        ...createDilemmaQueryOptions({ api, queryClient }, dilemmaId),
-        staleTime: 0,
-      })
-    }
+  onRejection(_error, { payload }, context) {
+    context.queryClient.prefetchQuery(createDilemmaQueryOptions(context, payload.dilemmaId))
   },
 }

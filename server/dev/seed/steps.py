@@ -2,6 +2,8 @@
 
 from collections.abc import Awaitable, Callable
 
+from dev.seed.aura_history import seed_aura_history
+from dev.seed.follows import seed_follows
 from dev.seed.media import seed_avatars
 from dev.seed.seeder import Seeder
 from dev.seed.users import seed_users
@@ -13,6 +15,8 @@ SeedStep = Callable[[Seeder], Awaitable[None]]
 
 EMPTY_DATABASE_STEPS: list[SeedStep] = [
     seed_users,
+    seed_aura_history,
+    seed_follows,
     seed_avatars,
 ]
 EVERY_START_STEPS: list[SeedStep] = []

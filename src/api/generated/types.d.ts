@@ -1891,12 +1891,12 @@ declare namespace Paths {
     namespace CreateComment {
         namespace Parameters {
             /**
-             * Dilemma Id
+             * Id
              */
-            export type DilemmaId = string; // uuid
+            export type Id = string; // uuid
         }
         export interface PathParameters {
-            dilemma_id: /* Dilemma Id */ Parameters.DilemmaId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         export type RequestBody = /* CommentCreate */ Components.Schemas.CommentCreate;
         namespace Responses {
@@ -1948,12 +1948,12 @@ declare namespace Paths {
     namespace DeleteComment {
         namespace Parameters {
             /**
-             * Comment Id
+             * Id
              */
-            export type CommentId = string; // uuid
+            export type Id = string; // uuid
         }
         export interface PathParameters {
-            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         namespace Responses {
             export interface $204 {
@@ -2019,12 +2019,12 @@ declare namespace Paths {
     namespace GetComment {
         namespace Parameters {
             /**
-             * Comment Id
+             * Id
              */
-            export type CommentId = string; // uuid
+            export type Id = string; // uuid
         }
         export interface PathParameters {
-            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         namespace Responses {
             export type $200 = /* CommentWithThread */ Components.Schemas.CommentWithThread;
@@ -2263,12 +2263,12 @@ declare namespace Paths {
     namespace LikeComment {
         namespace Parameters {
             /**
-             * Comment Id
+             * Id
              */
-            export type CommentId = string; // uuid
+            export type Id = string; // uuid
         }
         export interface PathParameters {
-            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         namespace Responses {
             export type $200 = /**
@@ -2317,12 +2317,12 @@ declare namespace Paths {
              */
             string | null;
             /**
-             * Dilemma Id
+             * Id
              */
-            export type DilemmaId = string; // uuid
+            export type Id = string; // uuid
         }
         export interface PathParameters {
-            dilemma_id: /* Dilemma Id */ Parameters.DilemmaId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         export interface QueryParameters {
             cursor?: /**
@@ -2441,9 +2441,9 @@ declare namespace Paths {
     namespace ListMentionSuggestions {
         namespace Parameters {
             /**
-             * Dilemma Id
+             * Id
              */
-            export type DilemmaId = string; // uuid
+            export type Id = string; // uuid
             /**
              * Query
              * The start of a handle or of a name, in any letter case
@@ -2451,7 +2451,7 @@ declare namespace Paths {
             export type Query = string;
         }
         export interface PathParameters {
-            dilemma_id: /* Dilemma Id */ Parameters.DilemmaId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         export interface QueryParameters {
             query?: /**
@@ -2576,10 +2576,6 @@ declare namespace Paths {
     namespace ListReplies {
         namespace Parameters {
             /**
-             * Comment Id
-             */
-            export type CommentId = string; // uuid
-            /**
              * Cursor
              * `nextCursor` of the previous page
              */
@@ -2588,9 +2584,13 @@ declare namespace Paths {
              * `nextCursor` of the previous page
              */
             string | null;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
         }
         export interface PathParameters {
-            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         export interface QueryParameters {
             cursor?: /**
@@ -2996,12 +2996,12 @@ declare namespace Paths {
     namespace UnlikeComment {
         namespace Parameters {
             /**
-             * Comment Id
+             * Id
              */
-            export type CommentId = string; // uuid
+            export type Id = string; // uuid
         }
         export interface PathParameters {
-            comment_id: /* Comment Id */ Parameters.CommentId /* uuid */;
+            id: /* Id */ Parameters.Id /* uuid */;
         }
         namespace Responses {
             export type $200 = /**
@@ -3864,7 +3864,7 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetSharePage.Responses.$200>
   }
-  ['/dilemmas/{dilemma_id}/comments']: {
+  ['/dilemmas/{id}/comments']: {
     /**
      * listComments - List Comments
      * 
@@ -3884,7 +3884,7 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.CreateComment.Responses.$201>
   }
-  ['/dilemmas/{dilemma_id}/mention-suggestions']: {
+  ['/dilemmas/{id}/mention-suggestions']: {
     /**
      * listMentionSuggestions - List Mention Suggestions
      */
@@ -3894,7 +3894,7 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.ListMentionSuggestions.Responses.$200>
   }
-  ['/comments/{comment_id}']: {
+  ['/comments/{id}']: {
     /**
      * getComment - Get Comment
      */
@@ -3912,7 +3912,7 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.DeleteComment.Responses.$204>
   }
-  ['/comments/{comment_id}/replies']: {
+  ['/comments/{id}/replies']: {
     /**
      * listReplies - List Replies
      * 
@@ -3924,7 +3924,7 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.ListReplies.Responses.$200>
   }
-  ['/comments/{comment_id}/like']: {
+  ['/comments/{id}/like']: {
     /**
      * likeComment - Like Comment
      */

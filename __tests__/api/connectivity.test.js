@@ -40,6 +40,19 @@ test('a dropped request triggers a probe', async () => {
   expect(NetInfo.refresh).toHaveBeenCalled()
 })
 
+test('further failures do not restart a probe until it is answered', async () => {
+  network.on('getAccount', networkError())
+  await renderAppHook(useAccount)
+
+  await advanceTime(1000)
+  expect(network.requests('getAccount')).toHaveLength(2)
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1)
+
+  await setServerTime(Date.now())
+  await advanceTime(2000)
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(2)
+})
+
 test.each([
   ['refetches stale', 31_000, 2],
   ['does not refetch fresh', 5000, 1],

@@ -1,10 +1,19 @@
 import NetInfo from '@react-native-community/netinfo'
 import { focusManager, onlineManager } from '@tanstack/react-query'
+import throttle from 'lodash/throttle'
 import { AppState } from 'react-native'
 
-import { REQUEST_TIMEOUT_MS } from './client'
-
 const OFFLINE_PROBE_INTERVAL_MS = 3000
+const PROBE_TIMEOUT_MS = 10_000
+
+/**
+ * Checks reachability now instead of at the next interval. NetInfo abandons a probe when another
+ * starts, so a series of failed requests would keep it undecided: calls are ignored until the probe
+ * is answered or has timed out.
+ */
+export const probeServer = throttle(() => NetInfo.refresh(), PROBE_TIMEOUT_MS + 1000, {
+  trailing: false,
+})
 
 /**
  * Feeds React Query's `onlineManager` and `focusManager`, the app's only sources for "online" and
@@ -18,6 +27,7 @@ const OFFLINE_PROBE_INTERVAL_MS = 3000
 export function monitorConnectivity({ serverUrl, onClockOffset }) {
   // A captive portal also answers 200, but its body is not JSON, and a rejection counts as offline.
   async function testHealthResponse(response) {
+    probeServer.cancel()
     if (!response.ok) return false
     const { serverTime } = await response.json()
     onClockOffset(Date.parse(serverTime) - Date.now())
@@ -30,7 +40,7 @@ export function monitorConnectivity({ serverUrl, onClockOffset }) {
     reachabilityMethod: 'GET',
     reachabilityTest: testHealthResponse,
     reachabilityShortTimeout: OFFLINE_PROBE_INTERVAL_MS,
-    reachabilityRequestTimeout: REQUEST_TIMEOUT_MS,
+    reachabilityRequestTimeout: PROBE_TIMEOUT_MS,
   })
 
   const removeNetInfoListener = NetInfo.addEventListener(({ isInternetReachable }) => {
@@ -40,16 +50,12 @@ export function monitorConnectivity({ serverUrl, onClockOffset }) {
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     // iOS reports `inactive` under system dialogs, where the app keeps running.
     focusManager.setFocused(appState !== 'background')
-    if (appState === 'active') probeServer()
+    if (appState === 'active') NetInfo.refresh()
   })
 
   return () => {
+    probeServer.cancel()
     removeNetInfoListener()
     appStateSubscription.remove()
   }
-}
-
-/** Checks reachability now instead of at the next interval. */
-export function probeServer() {
-  NetInfo.refresh()
 }

@@ -2,10 +2,17 @@
 import '@expo/metro-runtime'
 
 import { registerRootComponent } from 'expo'
-import { Platform } from 'react-native'
+import { LogBox, Platform } from 'react-native'
 
 import { Root } from '../src/Root'
 import { TestAccountPicker } from './TestAccountPicker'
+
+// react-native-modal logs these for every sheet.
+LogBox.ignoreLogs([
+  'BackHandler is not supported on web',
+  'InteractionManager has been deprecated',
+  '`useNativeDriver` is not supported',
+])
 
 function registerApp(platformServices) {
   const services = {

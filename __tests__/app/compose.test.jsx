@@ -5,11 +5,11 @@ import {
   fillDraft,
   getPostButton,
   getPostedBodies,
-  press,
   renderCompose,
   typeInto,
 } from '../support/compose'
 import { setOnline } from '../support/device'
+import { pressByRole } from '../support/interactions'
 import { apiError, network, networkError } from '../support/network'
 import { killApp } from '../support/render'
 import { advanceTime } from '../support/time'
@@ -53,7 +53,7 @@ describe('validation', () => {
     await renderCompose()
     fillDraft()
 
-    await press('Add a tag')
+    await pressByRole('button', 'Add a tag')
     typeInto('New tag', 'what?')
 
     expect(screen.getByRole('alert')).toHaveTextContent(/letters, digits and underscores/)
@@ -65,7 +65,7 @@ describe('options', () => {
   test('the add button is hidden at five options', async () => {
     await renderCompose()
 
-    for (let count = 2; count < 5; count += 1) await press('Add option')
+    for (let count = 2; count < 5; count += 1) await pressByRole('button', 'Add option')
 
     expect(screen.getByLabelText('Option 5')).toBeOnTheScreen()
     expect(screen.queryByRole('button', { name: 'Add option' })).toBeNull()
@@ -73,10 +73,10 @@ describe('options', () => {
 
   test('removing an option moves the later ones up', async () => {
     await renderCompose()
-    await press('Add option')
+    await pressByRole('button', 'Add option')
     fillDraft({ labels: ['Tea', 'Coffee', 'Water'] })
 
-    await press('Remove option 2')
+    await pressByRole('button', 'Remove option 2')
 
     expect(screen.getByLabelText('Option 2')).toHaveDisplayValue('Water')
     expect(screen.queryByLabelText('Option 3')).toBeNull()
@@ -86,7 +86,7 @@ describe('options', () => {
     await renderCompose()
     fillDraft()
 
-    await press('Remove option 1')
+    await pressByRole('button', 'Remove option 1')
 
     expect(screen.getByLabelText('Option 1')).toHaveDisplayValue('')
     expect(screen.getByLabelText('Option 2')).toHaveDisplayValue('Coffee')
@@ -97,14 +97,14 @@ describe('posting', () => {
   test('sends the form without blank options and with the tag still being typed', async () => {
     await renderCompose()
     fillDraft({ text: ' Tea or coffee? ' })
-    await press('Add option')
-    await press('Add a tag')
+    await pressByRole('button', 'Add option')
+    await pressByRole('button', 'Add a tag')
     typeInto('New tag', '#Drinks morning')
-    await press('3 days', 'radio')
-    await press(/Who can vote/)
-    await press(/Only people with the link/, 'radio')
+    await pressByRole('radio', '3 days')
+    await pressByRole('button', /Who can vote/)
+    await pressByRole('radio', /Only people with the link/)
 
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     expect(getPostedBodies()).toEqual([
       {
@@ -123,7 +123,7 @@ describe('posting', () => {
     const { queryClient } = await renderCompose()
     fillDraft()
 
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     expect(screen).toHavePathname('/dilemmas/new')
     expect(queryClient.getQueryData(dilemmaKeys.detail('new'))).toMatchObject({ id: 'new' })
@@ -133,9 +133,9 @@ describe('posting', () => {
     network.on('createDilemma', networkError)
     await renderCompose()
     fillDraft()
-    await press('Post')
+    await pressByRole('button', 'Post')
 
-    await press('Retry')
+    await pressByRole('button', 'Retry')
 
     const [first, second] = getPostedBodies()
     expect(second.idempotencyKey).toBe(first.idempotencyKey)
@@ -145,10 +145,10 @@ describe('posting', () => {
     network.on('createDilemma', networkError)
     await renderCompose()
     fillDraft()
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     typeInto('Your dilemma', 'Tea or coffee tonight?')
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     const [first, second] = getPostedBodies()
     expect(second.idempotencyKey).not.toBe(first.idempotencyKey)
@@ -162,7 +162,7 @@ describe('posting', () => {
     await renderCompose()
     fillDraft()
 
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     expect(screen.getByRole('alert')).toHaveTextContent(/20.*Try again in 2 hours/)
     expect(screen.getByLabelText('Your dilemma')).toHaveDisplayValue('Tea or coffee?')
@@ -173,7 +173,7 @@ describe('posting', () => {
     fillDraft()
     await setOnline(false)
 
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     expect(screen.getByText(/You’re offline.*Your draft is saved/)).toBeOnTheScreen()
     expect(getPostedBodies()).toEqual([])
@@ -184,13 +184,13 @@ describe('tags', () => {
   test('a suggestion becomes a tag that can be removed', async () => {
     network.on('listPopularTags', { items: [{ tag: 'travel', dilemmaCount: 9 }] })
     await renderCompose()
-    await press('Add a tag')
+    await pressByRole('button', 'Add a tag')
     typeInto('New tag', 'tra')
     await advanceTime(300)
 
-    await press('Add #travel')
-    await press('Done')
-    await press('Remove #travel')
+    await pressByRole('button', 'Add #travel')
+    await pressByRole('button', 'Done')
+    await pressByRole('button', 'Remove #travel')
 
     expect(network.requests('listPopularTags').map(({ params }) => params.prefix)).toContain('tra')
     expect(screen.queryByText('#travel')).toBeNull()
@@ -213,7 +213,7 @@ describe('the draft', () => {
   test('is empty after posting', async () => {
     const { account } = await renderCompose()
     fillDraft()
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     await killApp()
     await renderCompose({ account })
@@ -225,12 +225,12 @@ describe('the draft', () => {
     await renderCompose()
     fillDraft()
 
-    await press('Discard draft')
-    await press('Keep editing')
+    await pressByRole('button', 'Discard draft')
+    await pressByRole('button', 'Keep editing')
     expect(screen.getByLabelText('Option 1')).toHaveDisplayValue('Tea')
 
-    await press('Discard draft')
-    await press('Discard')
+    await pressByRole('button', 'Discard draft')
+    await pressByRole('button', 'Discard')
     expect(screen.getByLabelText('Option 1')).toHaveDisplayValue('')
   })
 })

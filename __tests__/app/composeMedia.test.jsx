@@ -8,13 +8,13 @@ import {
   getUploadedName,
   pickAssets,
   pickPhotos,
-  press,
   renderCompose,
   typeInto,
 } from '../support/compose'
 import { setOnline } from '../support/device'
 import { buildDilemma } from '../support/factories/dilemmas'
 import { buildVideoAsset } from '../support/factories/media'
+import { pressByRole } from '../support/interactions'
 import { apiError, network } from '../support/network'
 import { killApp } from '../support/render'
 import { advanceTime, flushUpdates } from '../support/time'
@@ -33,8 +33,8 @@ describe('photos', () => {
   test('become options, which keep the labels already typed', async () => {
     await renderWithPhotos(['a.jpg', 'b.jpg', 'c.jpg'])
 
-    await press('Use photos as options')
-    await press('Post')
+    await pressByRole('button', 'Use photos as options')
+    await pressByRole('button', 'Post')
 
     expect(getPostedBodies()[0].options).toEqual([
       { label: 'Tea', mediaId: 'id-a.jpg' },
@@ -51,11 +51,11 @@ describe('photos', () => {
 
   test('swap when an option takes the photo of another', async () => {
     await renderWithPhotos(['a.jpg', 'b.jpg'])
-    await press('Use photos as options')
+    await pressByRole('button', 'Use photos as options')
 
-    await press('Change the photo of option 1')
-    await press('Photo 2 of 2', 'radio')
-    await press('Post')
+    await pressByRole('button', 'Change the photo of option 1')
+    await pressByRole('radio', 'Photo 2 of 2')
+    await pressByRole('button', 'Post')
 
     expect(getPostedBodies()[0].options.map(({ mediaId }) => mediaId)).toEqual([
       'id-b.jpg',
@@ -65,7 +65,7 @@ describe('photos', () => {
 
   test('need a label when they are options', async () => {
     await renderWithPhotos(['a.jpg', 'b.jpg'])
-    await press('Use photos as options')
+    await pressByRole('button', 'Use photos as options')
 
     typeInto('Option 2', '')
 
@@ -76,18 +76,18 @@ describe('photos', () => {
   test('are posted in their new order after a move', async () => {
     await renderWithPhotos(['a.jpg', 'b.jpg', 'c.jpg'])
 
-    await press('View or move photo 3')
-    await press('Move to the start')
-    await press('Post')
+    await pressByRole('button', 'View or move photo 3')
+    await pressByRole('button', 'Move to the start')
+    await pressByRole('button', 'Post')
 
     expect(getPostedBodies()[0].mediaIds).toEqual(['id-c.jpg', 'id-a.jpg', 'id-b.jpg'])
   })
 
   test('leave their option and the device when removed', async () => {
     const { services } = await renderWithPhotos(['a.jpg', 'b.jpg'])
-    await press('Use photos as options')
+    await pressByRole('button', 'Use photos as options')
 
-    await press('Remove photo 1')
+    await pressByRole('button', 'Remove photo 1')
 
     expect(screen.getByRole('button', { name: 'Add a photo to option 1' })).toBeOnTheScreen()
     expect(services.localFiles.remove.mock.calls).toEqual([['a.jpg']])
@@ -108,7 +108,7 @@ test('a video is previewed and posted alone', async () => {
   expect(screen.getByRole('button', { name: 'Play video' })).toBeOnTheScreen()
   expect(screen.queryByRole('button', { name: 'Add more photos' })).toBeNull()
 
-  await press('Post')
+  await pressByRole('button', 'Post')
   expect(getPostedBodies()[0].mediaIds).toEqual(['id-clip.mov'])
   expect(services.localFiles.remove).toHaveBeenCalledWith('clip.mov')
 })
@@ -131,7 +131,7 @@ describe('an upload', () => {
     await renderWithPhotos(['a.jpg', 'b.jpg'])
     expect(getUploadedNames()).toEqual(['a.jpg'])
 
-    await press('Cancel uploading photo 1')
+    await pressByRole('button', 'Cancel uploading photo 1')
 
     expect(getUploadedNames()).toEqual(['a.jpg', 'b.jpg'])
     expect(screen.queryByRole('alert')).toBeNull()
@@ -145,7 +145,7 @@ describe('an upload', () => {
     )
     await renderWithPhotos(['a.jpg'])
 
-    await press('Post')
+    await pressByRole('button', 'Post')
     expect(getPostedBodies()).toEqual([])
 
     finishUpload()
@@ -156,9 +156,9 @@ describe('an upload', () => {
   test('that a post is waiting for can be cancelled, which keeps the draft', async () => {
     stallUploads()
     await renderWithPhotos(['a.jpg'])
-    await press('Post')
+    await pressByRole('button', 'Post')
 
-    await press('Cancel')
+    await pressByRole('button', 'Cancel')
 
     expect(getPostedBodies()).toEqual([])
     expect(screen.getByRole('button', { name: 'Retry uploading photo 1' })).toBeOnTheScreen()
@@ -174,7 +174,7 @@ describe('an upload', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/1 photo didn’t upload/)
 
     network.on('uploadMedia', acceptUpload)
-    await press('Retry')
+    await pressByRole('button', 'Retry uploading photo 2')
 
     expect(getUploadedNames()).toEqual(['a.jpg', 'b.jpg', 'c.jpg', 'b.jpg'])
     expect(screen.queryByRole('alert')).toBeNull()
@@ -196,7 +196,7 @@ describe('an upload', () => {
 
     await killApp()
     await renderCompose({ account })
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     expect(getUploadedNames()).toEqual(['a.jpg'])
     expect(getPostedBodies()[0].mediaIds).toEqual(['id-a.jpg'])
@@ -207,7 +207,7 @@ describe('an upload', () => {
     network.on('createDilemma', () => responses.shift())
     await renderWithPhotos(['a.jpg'])
 
-    await press('Post')
+    await pressByRole('button', 'Post')
 
     expect(getUploadedNames()).toEqual(['a.jpg', 'a.jpg'])
     expect(screen).toHavePathname('/dilemmas/new')

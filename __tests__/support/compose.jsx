@@ -1,13 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 
 import ComposeScreen from '../../src/app/(signed-in)/compose'
 import { buildDilemma } from './factories/dilemmas'
 import { buildMedia, buildPhotoAsset } from './factories/media'
+import { pressByRole } from './interactions'
 import { network } from './network'
 import { renderScreen } from './render'
-import { advanceTime, flushUpdates } from './time'
-
-const SHEET_TRANSITION_MS = 500
 
 /** With the fake services, the uploaded part is the file's local key. */
 export const getUploadedName = ({ body }) => body.get('file')
@@ -25,14 +23,6 @@ export function renderCompose(options) {
   return renderScreen(<ComposeScreen />, options)
 }
 
-/** Presses a control, then lets requests finish and sheets open or close. */
-export async function press(name, role = 'button') {
-  await userEvent.press(screen.getByRole(role, { name }))
-  await advanceTime(SHEET_TRANSITION_MS)
-  await advanceTime(SHEET_TRANSITION_MS)
-  await flushUpdates()
-}
-
 export const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
 
 export function fillDraft({ text = 'Tea or coffee?', labels = ['Tea', 'Coffee'] } = {}) {
@@ -42,7 +32,7 @@ export function fillDraft({ text = 'Tea or coffee?', labels = ['Tea', 'Coffee'] 
 
 export async function pickAssets(services, assets) {
   services.mediaPicker.pickAssets.mockResolvedValueOnce(assets)
-  await press(/Photos or video|Add more photos/)
+  await pressByRole('button', /Photos or video|Add more photos/)
 }
 
 export const pickPhotos = (services, names) =>

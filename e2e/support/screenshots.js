@@ -75,6 +75,7 @@ async function captureColorSchemes(page, fileStem) {
  * @param {(page: object, data: object) => Promise<void>} [scenario.interact] Runs before the capture.
  * @param {('default' | 'small' | 'loading' | 'error' | 'offline')[]} [scenario.states]
  * @param {RegExp} [scenario.requests] The API paths that stall or fail in `loading` and `error`.
+ * @param {boolean} [scenario.isLoading] Set when `interact` leaves a skeleton or spinner showing.
  * @param {object} [scenario.appOptions] Options for `openApp`, such as `locale` or `settings`.
  */
 export function defineScreenshots(name, scenario) {
@@ -95,7 +96,7 @@ export function defineScreenshots(name, scenario) {
       })
       await interact?.(page, { ...data, backend, state })
       await finish?.(page)
-      await waitUntilSettled(page, { isLoading })
+      await waitUntilSettled(page, { isLoading: isLoading || scenario.isLoading })
       await captureColorSchemes(page, `${name}.${state}`)
       await page.close()
     }

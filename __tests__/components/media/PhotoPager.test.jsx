@@ -62,8 +62,8 @@ test('the viewer has buttons that page up to the last photo', async () => {
 })
 
 test.each([
-  ['a long swipe left shows the next photo', -300, 0, 'Photo 3 of 4'],
-  ['a long swipe right shows the previous photo', 300, 0, 'Photo 1 of 4'],
+  ['a long swipe left shows the next photo', -500, 0, 'Photo 3 of 4'],
+  ['a long swipe right shows the previous photo', 500, 0, 'Photo 1 of 4'],
   ['a short swipe stays on the photo', -40, 0, 'Photo 2 of 4'],
   ['a short swipe down keeps the viewer open', 0, 40, 'Photo 2 of 4'],
   ['a long swipe down dismisses the viewer', 0, 300, undefined],

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native'
 
 import { useMediaPicker } from '../../../src/hooks/media/useMediaPicker'
-import { press } from '../../support/compose'
 import { buildPhotoAsset, buildVideoAsset } from '../../support/factories/media'
+import { pressByRole } from '../../support/interactions'
 import { renderAppHook } from '../../support/render'
 import { flushUpdates } from '../../support/time'
 
@@ -132,7 +132,7 @@ test.each([
   await startPick({ source, allowsVideo: false })
   expect(screen.getByText(title)).toBeOnTheScreen()
 
-  await press(/Open settings/i)
+  await pressByRole('button', /Open settings/i)
 
   expect(services.systemSettings.open).toHaveBeenCalledTimes(1)
   expect(services.mediaPicker.pickAssets).not.toHaveBeenCalled()
@@ -142,7 +142,7 @@ test('the camera records a video of at most 60 seconds when asked to', async () 
   const { services, startPick } = await renderPicker([])
   await startPick({ source: 'camera' })
 
-  await press('Record a video')
+  await pressByRole('button', 'Record a video')
 
   expect(services.mediaPicker.pickAssets).toHaveBeenCalledWith(
     expect.objectContaining({ source: 'camera', mediaTypes: ['videos'], videoMaxDuration: 60 }),
@@ -153,7 +153,7 @@ test('the source menu opens the chosen source', async () => {
   const { services, startPick } = await renderPicker([])
   await startPick({ allowsVideo: false }, 'pickMediaFromMenu')
 
-  await press('Take a photo')
+  await pressByRole('button', 'Take a photo')
 
   expect(services.mediaPicker.pickAssets).toHaveBeenCalledWith(
     expect.objectContaining({ source: 'camera', mediaTypes: ['images'] }),

@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.aura_history import seed_aura_history
+from dev.seed.dilemmas import replenish_open_dilemmas, seed_dilemmas
 from dev.seed.follows import seed_follows
 from dev.seed.media import seed_avatars
 from dev.seed.seeder import Seeder
@@ -18,8 +19,9 @@ EMPTY_DATABASE_STEPS: list[SeedStep] = [
     seed_aura_history,
     seed_follows,
     seed_avatars,
+    seed_dilemmas,
 ]
-EVERY_START_STEPS: list[SeedStep] = []
+EVERY_START_STEPS: list[SeedStep] = [replenish_open_dilemmas]
 
 
 async def seed_database(settings: Settings) -> None:

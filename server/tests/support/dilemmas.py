@@ -1,5 +1,6 @@
 """Requests that tests make about dilemmas. A dilemma is its response body."""
 
+from urllib.parse import parse_qsl
 from uuid import uuid4
 
 
@@ -60,3 +61,9 @@ async def get_aura(user):
 
 async def list_notifications(user, kind):
     return [item for item in await user.list_items("/notifications") if item["kind"] == kind]
+
+
+async def list_ids(user, url):
+    """Return the ids on every page of `url`, which may have a query string."""
+    path, _, query = url.partition("?")
+    return [item["id"] for item in await user.list_items(path, **dict(parse_qsl(query)))]

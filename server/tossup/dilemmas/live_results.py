@@ -146,7 +146,7 @@ async def _send_update(
         socket_ids_by_user[subscription.client.user_id].append(subscription.client.socket_id)
     parameters = {"target_dilemma_id": snapshot.id, "user_ids": list(socket_ids_by_user)}
 
-    socket_ids_by_option = defaultdict(list)
+    socket_ids_by_option: dict[UUID | None, list[str]] = defaultdict(list)
     for subscriber in await context.execute(_SELECT_UNBLOCKED_SUBSCRIBERS, parameters):
         if may_see_results(snapshot.state, subscriber):
             option_id = subscriber.viewer_option_id

@@ -6,6 +6,7 @@ from dev.seed.aura_history import seed_aura_history
 from dev.seed.dilemmas import replenish_open_dilemmas, seed_dilemmas
 from dev.seed.follows import seed_follows
 from dev.seed.media import seed_avatars
+from dev.seed.moderation import seed_reports
 from dev.seed.seeder import Seeder
 from dev.seed.users import seed_users
 from dev.stand_ins import AdjustableClock, FakeMailGateway
@@ -20,6 +21,7 @@ EMPTY_DATABASE_STEPS: list[SeedStep] = [
     seed_follows,
     seed_avatars,
     seed_dilemmas,
+    seed_reports,
 ]
 EVERY_START_STEPS: list[SeedStep] = [replenish_open_dilemmas]
 

@@ -1,9 +1,10 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, Query, Request, Response
 from slowapi.util import get_remote_address
 
-from tossup.accounts import onboarding, service
+from tossup.accounts import deletion, export, onboarding, service
+from tossup.accounts.export_schemas import AccountExport
 from tossup.accounts.schemas import (
     Account,
     AccountStatus,
@@ -47,6 +48,21 @@ async def update_account(body: AccountUpdate, viewer: ViewerDep, context: Contex
     async with context.begin() as transaction:
         await service.update_account(transaction, viewer.id, body)
     return await service.get_account(context, viewer.id)
+
+
+@router.delete("/account", operation_id="deleteAccount", status_code=204)
+async def delete_account(viewer: ActiveOrSuspendedViewerDep, context: ContextDep) -> None:
+    await deletion.delete_account(context, viewer.id)
+
+
+@router.get("/account/export", operation_id="exportAccount", response_model=AccountExport)
+async def export_account(viewer: ActiveOrSuspendedViewerDep, context: ContextDep) -> Response:
+    headers = {
+        "Content-Disposition": f'attachment; filename="tossup-{context.now.date()}.json"',
+        "Cache-Control": "no-store",
+    }
+    content = await export.export_account(context, viewer.id)
+    return Response(content, media_type="application/json", headers=headers)
 
 
 @router.get("/account/status", operation_id="getAccountStatus")

@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select, update
 from sqlmodel import col
 
 from tossup.accounts.schemas import Account, AccountStatus, AccountUpdate
+from tossup.chat.presence import announce_presence_setting
 from tossup.core.context import Context, Transaction
 from tossup.core.errors import UnauthenticatedError
 from tossup.media.attachments import set_avatar
@@ -34,6 +35,8 @@ async def update_account(transaction: Transaction, user_id: UUID, body: AccountU
         await transaction.execute(update(User).where(col(User.id) == user_id).values(changes))
     if "avatar_media_id" in body.model_fields_set:
         await set_avatar(transaction, user_id=user_id, media_id=body.avatar_media_id)
+    if body.show_online is not None:
+        await announce_presence_setting(transaction, user_id)
 
 
 async def _load_account_fields(context: Context, user_id: UUID) -> dict[str, Any]:

@@ -62,6 +62,81 @@ declare namespace Components {
             supportEmail: string;
         }
         /**
+         * AccountExport
+         * What the user wrote and did, oldest first. It holds no one else's messages or votes.
+         */
+        export interface AccountExport {
+            /**
+             * Exportedat
+             */
+            exportedAt: string; // date-time
+            account: /* Account */ Account;
+            /**
+             * Dilemmas
+             */
+            dilemmas: /* ExportedDilemma */ ExportedDilemma[];
+            /**
+             * Votes
+             */
+            votes: /* ExportedVote */ ExportedVote[];
+            /**
+             * Saves
+             */
+            saves: /* ExportedDilemmaReference */ ExportedDilemmaReference[];
+            /**
+             * Sharelinks
+             */
+            shareLinks: /* ExportedDilemmaReference */ ExportedDilemmaReference[];
+            /**
+             * Comments
+             */
+            comments: /* ExportedComment */ ExportedComment[];
+            /**
+             * Likes
+             */
+            likes: /* ExportedLike */ ExportedLike[];
+            /**
+             * Following
+             */
+            following: /* ExportedRelationship */ ExportedRelationship[];
+            /**
+             * Followers
+             */
+            followers: /* ExportedRelationship */ ExportedRelationship[];
+            /**
+             * Blockedusers
+             */
+            blockedUsers: /* ExportedRelationship */ ExportedRelationship[];
+            /**
+             * Conversations
+             */
+            conversations: /* ExportedConversation */ ExportedConversation[];
+            /**
+             * Messages
+             */
+            messages: /* ExportedMessage */ ExportedMessage[];
+            /**
+             * Reactions
+             */
+            reactions: /* ExportedReaction */ ExportedReaction[];
+            /**
+             * Uploads
+             */
+            uploads: /* ExportedUpload */ ExportedUpload[];
+            /**
+             * Auraevents
+             */
+            auraEvents: /* ExportedAuraEvent */ ExportedAuraEvent[];
+            /**
+             * Reports
+             */
+            reports: /* ExportedReport */ ExportedReport[];
+            /**
+             * Sessions
+             */
+            sessions: /* ExportedRecord */ ExportedRecord[];
+        }
+        /**
          * AccountStatus
          */
         export interface AccountStatus {
@@ -119,6 +194,25 @@ declare namespace Components {
             ] | null;
         }
         /**
+         * ActionKind
+         */
+        export type ActionKind = "dismiss" | "hide" | "suspend";
+        /**
+         * ActionRequest
+         */
+        export interface ActionRequest {
+            targetKind: /* TargetKind */ TargetKind;
+            /**
+             * Targetid
+             */
+            targetId: string; // uuid
+            action: /* ActionKind */ ActionKind;
+            /**
+             * Reason
+             */
+            reason?: /* Reason */ string | null;
+        }
+        /**
          * Agreement
          * Whether the viewer's option leads alone, trails, or shares the lead.
          */
@@ -150,6 +244,37 @@ declare namespace Components {
              * Points
              */
             points: number;
+        }
+        /**
+         * AuthorHistory
+         * The counts leave out undone actions.
+         */
+        export interface AuthorHistory {
+            /**
+             * Userid
+             */
+            userId: string; // uuid
+            status: /* UserStatus */ UserStatus;
+            /**
+             * Joinedat
+             */
+            joinedAt: string; // date-time
+            /**
+             * Otheropencount
+             */
+            otherOpenCount: number;
+            /**
+             * Dismissedcount
+             */
+            dismissedCount: number;
+            /**
+             * Hiddencount
+             */
+            hiddenCount: number;
+            /**
+             * Suspendedcount
+             */
+            suspendedCount: number;
         }
         /**
          * BlockStatus
@@ -634,6 +759,291 @@ declare namespace Components {
             retryAfterSeconds?: /* Retryafterseconds */ number | null;
         }
         /**
+         * ExportedAuraEvent
+         */
+        export interface ExportedAuraEvent {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            kind: /* AuraKind */ AuraKind;
+            /**
+             * Points
+             */
+            points: number;
+        }
+        /**
+         * ExportedComment
+         */
+        export interface ExportedComment {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+            /**
+             * Parentid
+             */
+            parentId: /* Parentid */ string /* uuid */ | null;
+            /**
+             * Text
+             */
+            text: string;
+        }
+        /**
+         * ExportedConversation
+         */
+        export interface ExportedConversation {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Id
+             */
+            id: string; // uuid
+            kind: /* ConversationKind */ ConversationKind;
+            /**
+             * Name
+             */
+            name: /* Name */ string | null;
+        }
+        /**
+         * ExportedDilemma
+         */
+        export interface ExportedDilemma {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Tags
+             */
+            tags: string[];
+            /**
+             * Options
+             */
+            options: /* ExportedOption */ ExportedOption[];
+            visibility: /* Visibility */ Visibility;
+            state: /* DilemmaState */ DilemmaState;
+            /**
+             * Closesat
+             */
+            closesAt: string; // date-time
+            /**
+             * Outcomeoptionid
+             */
+            outcomeOptionId: /* Outcomeoptionid */ string /* uuid */ | null;
+            /**
+             * Outcomenote
+             */
+            outcomeNote: /* Outcomenote */ string | null;
+        }
+        /**
+         * ExportedDilemmaReference
+         */
+        export interface ExportedDilemmaReference {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+        }
+        /**
+         * ExportedLike
+         */
+        export interface ExportedLike {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Commentid
+             */
+            commentId: string; // uuid
+        }
+        /**
+         * ExportedMessage
+         */
+        export interface ExportedMessage {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Conversationid
+             */
+            conversationId: string; // uuid
+            /**
+             * Body
+             */
+            body: string;
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: /* Dilemmaid */ string /* uuid */ | null;
+            /**
+             * Mediaid
+             */
+            mediaId: /* Mediaid */ string /* uuid */ | null;
+        }
+        /**
+         * ExportedOption
+         */
+        export interface ExportedOption {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Label
+             */
+            label: string;
+            /**
+             * Votecount
+             */
+            voteCount: number;
+        }
+        /**
+         * ExportedReaction
+         */
+        export interface ExportedReaction {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Messageid
+             */
+            messageId: string; // uuid
+            /**
+             * Emoji
+             */
+            emoji: string;
+        }
+        /**
+         * ExportedRecord
+         */
+        export interface ExportedRecord {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+        }
+        /**
+         * ExportedRelationship
+         */
+        export interface ExportedRelationship {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Handle
+             */
+            handle: string;
+        }
+        /**
+         * ExportedReport
+         */
+        export interface ExportedReport {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            targetKind: /* TargetKind */ TargetKind;
+            /**
+             * Targetid
+             */
+            targetId: string; // uuid
+            reason: /* ReportReason */ ReportReason;
+            /**
+             * Note
+             */
+            note: /* Note */ string | null;
+        }
+        /**
+         * ExportedUpload
+         */
+        export interface ExportedUpload {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            kind: /* MediaKind */ MediaKind;
+            /**
+             * Url
+             */
+            url: string;
+            /**
+             * Thumbnailurl
+             */
+            thumbnailUrl: string;
+            /**
+             * Width
+             */
+            width: number;
+            /**
+             * Height
+             */
+            height: number;
+            /**
+             * Durationsec
+             */
+            durationSec: /* Durationsec */ number | null;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: /* Dilemmaid */ string /* uuid */ | null;
+        }
+        /**
+         * ExportedVote
+         */
+        export interface ExportedVote {
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Dilemmaid
+             */
+            dilemmaId: string; // uuid
+            /**
+             * Optionid
+             */
+            optionId: string; // uuid
+            /**
+             * Optionlabel
+             */
+            optionLabel: /* Optionlabel */ string | null;
+        }
+        /**
          * FeedTab
          */
         export type FeedTab = "for_you" | "following";
@@ -764,6 +1174,46 @@ declare namespace Components {
          * Locale
          */
         export type Locale = "en" | "es";
+        /**
+         * LogEntry
+         */
+        export interface LogEntry {
+            targetKind: /* TargetKind */ TargetKind;
+            /**
+             * Targetid
+             */
+            targetId: string; // uuid
+            /**
+             * Id
+             */
+            id: string; // uuid
+            action: /* ActionKind */ ActionKind;
+            /**
+             * Reason
+             */
+            reason: /* Reason */ string | null;
+            preview: /**
+             * TargetSnapshot
+             * A target at the time of a report. The media URLs require a moderator's token.
+             */
+            TargetSnapshot | null;
+            /**
+             * Moderatorhandle
+             */
+            moderatorHandle: /* Moderatorhandle */ string | null;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            /**
+             * Undonebyhandle
+             */
+            undoneByHandle: /* Undonebyhandle */ string | null;
+            /**
+             * Undoneat
+             */
+            undoneAt: /* Undoneat */ string /* date-time */ | null;
+        }
         /**
          * MediaItem
          * An uploaded photo, GIF or video. Its URLs are paths on this server.
@@ -1175,7 +1625,7 @@ declare namespace Components {
             /**
              * Password
              */
-            password: string;
+            password: string; // password
             /**
              * Handle
              */
@@ -1321,6 +1771,19 @@ declare namespace Components {
             nextCursor: /* Nextcursor */ string | null;
         }
         /**
+         * Page[LogEntry]
+         */
+        export interface PageLogEntry {
+            /**
+             * Items
+             */
+            items: /* LogEntry */ LogEntry[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
          * Page[NotificationPublic]
          */
         export interface PageNotificationPublic {
@@ -1328,6 +1791,19 @@ declare namespace Components {
              * Items
              */
             items: /* NotificationPublic */ NotificationPublic[];
+            /**
+             * Nextcursor
+             */
+            nextCursor: /* Nextcursor */ string | null;
+        }
+        /**
+         * Page[QueueItem]
+         */
+        export interface PageQueueItem {
+            /**
+             * Items
+             */
+            items: /* QueueItem */ QueueItem[];
             /**
              * Nextcursor
              */
@@ -1366,11 +1842,11 @@ declare namespace Components {
             /**
              * Currentpassword
              */
-            currentPassword: string;
+            currentPassword: string; // password
             /**
              * Newpassword
              */
-            newPassword: string;
+            newPassword: string; // password
         }
         /**
          * PasswordResetConfirmation
@@ -1387,7 +1863,7 @@ declare namespace Components {
             /**
              * Newpassword
              */
-            newPassword: string;
+            newPassword: string; // password
         }
         /**
          * PasswordResetRequest
@@ -1498,6 +1974,87 @@ declare namespace Components {
             platform: "ios" | "android";
         }
         /**
+         * QueueCount
+         */
+        export interface QueueCount {
+            /**
+             * Count
+             */
+            count: number;
+        }
+        /**
+         * QueueItem
+         */
+        export interface QueueItem {
+            targetKind: /* TargetKind */ TargetKind;
+            /**
+             * Targetid
+             */
+            targetId: string; // uuid
+            /**
+             * Id
+             */
+            id: string; // uuid
+            /**
+             * Isunderage
+             */
+            isUnderage: boolean;
+            /**
+             * Reportercount
+             */
+            reporterCount: number;
+            /**
+             * Openedat
+             */
+            openedAt: string; // date-time
+            preview: /**
+             * TargetSnapshot
+             * A target at the time of a report. The media URLs require a moderator's token.
+             */
+            TargetSnapshot;
+            /**
+             * Reasoncounts
+             */
+            reasonCounts: /* ReasonCount */ ReasonCount[];
+            /**
+             * Reports
+             */
+            reports: /**
+             * QueueReport
+             * It names no reporter.
+             */
+            QueueReport[];
+            authorHistory: /**
+             * AuthorHistory
+             * The counts leave out undone actions.
+             */
+            AuthorHistory;
+        }
+        /**
+         * QueueReport
+         * It names no reporter.
+         */
+        export interface QueueReport {
+            /**
+             * Id
+             */
+            id: string; // uuid
+            reason: /* ReportReason */ ReportReason;
+            /**
+             * Note
+             */
+            note: /* Note */ string | null;
+            /**
+             * Createdat
+             */
+            createdAt: string; // date-time
+            changedPreview: /**
+             * TargetSnapshot
+             * A target at the time of a report. The media URLs require a moderator's token.
+             */
+            TargetSnapshot | null;
+        }
+        /**
          * Rank
          */
         export type Rank = "unknown" | "noticed" | "known" | "respected" | "influential" | "legendary" | "mythic";
@@ -1549,6 +2106,44 @@ declare namespace Components {
              * Sequence
              */
             sequence: number;
+        }
+        /**
+         * ReasonCount
+         */
+        export interface ReasonCount {
+            reason: /* ReportReason */ ReportReason;
+            /**
+             * Count
+             */
+            count: number;
+        }
+        /**
+         * ReportReason
+         */
+        export type ReportReason = "spam" | "harassment" | "nudity" | "underage" | "other";
+        /**
+         * ReportReceipt
+         */
+        export interface ReportReceipt {
+            /**
+             * Id
+             */
+            id: string; // uuid
+        }
+        /**
+         * ReportRequest
+         */
+        export interface ReportRequest {
+            targetKind: /* TargetKind */ TargetKind;
+            /**
+             * Targetid
+             */
+            targetId: string; // uuid
+            reason: /* ReportReason */ ReportReason;
+            /**
+             * Note
+             */
+            note?: /* Note */ string | null;
         }
         /**
          * Results
@@ -1643,7 +2238,7 @@ declare namespace Components {
             /**
              * Password
              */
-            password: string;
+            password: string; // password
         }
         /**
          * Significance
@@ -1657,6 +2252,52 @@ declare namespace Components {
              * Email
              */
             email: string;
+        }
+        /**
+         * TargetKind
+         */
+        export type TargetKind = "dilemma" | "comment" | "user" | "message";
+        /**
+         * TargetSnapshot
+         * A target at the time of a report. The media URLs require a moderator's token.
+         */
+        export interface TargetSnapshot {
+            /**
+             * Authorhandle
+             */
+            authorHandle: string;
+            /**
+             * Authordisplayname
+             */
+            authorDisplayName: string;
+            /**
+             * Text
+             */
+            text: string;
+            /**
+             * Media
+             */
+            media: /**
+             * MediaItem
+             * An uploaded photo, GIF or video. Its URLs are paths on this server.
+             */
+            MediaItem[];
+            /**
+             * Options
+             */
+            options: string[];
+            /**
+             * Tags
+             */
+            tags: string[];
+            /**
+             * Outcomenote
+             */
+            outcomeNote: /* Outcomenote */ string | null;
+            /**
+             * Dilemmatext
+             */
+            dilemmaText: /* Dilemmatext */ string | null;
         }
         /**
          * TypingActivity
@@ -1795,6 +2436,14 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace ApplyModerationAction {
+        export type RequestBody = /* ActionRequest */ Components.Schemas.ActionRequest;
+        namespace Responses {
+            export type $201 = /* LogEntry */ Components.Schemas.LogEntry;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace BlockUser {
         namespace Parameters {
             /**
@@ -1873,6 +2522,13 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace CountModerationQueue {
+        namespace Responses {
+            export type $200 = /* QueueCount */ Components.Schemas.QueueCount;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace CountUnreadNotifications {
         namespace Responses {
             export type $200 = /* UnreadNotificationCount */ Components.Schemas.UnreadNotificationCount;
@@ -1929,6 +2585,14 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace CreateReport {
+        export type RequestBody = /* ReportRequest */ Components.Schemas.ReportRequest;
+        namespace Responses {
+            export type $201 = /* ReportReceipt */ Components.Schemas.ReportReceipt;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace CreateShareLink {
         namespace Parameters {
             /**
@@ -1941,6 +2605,14 @@ declare namespace Paths {
         }
         namespace Responses {
             export type $201 = /* ShareLinkDetails */ Components.Schemas.ShareLinkDetails;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace DeleteAccount {
+        namespace Responses {
+            export interface $204 {
+            }
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -1975,6 +2647,17 @@ declare namespace Paths {
         namespace Responses {
             export interface $204 {
             }
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ExportAccount {
+        namespace Responses {
+            export type $200 = /**
+             * AccountExport
+             * What the user wrote and did, oldest first. It holds no one else's messages or votes.
+             */
+            Components.Schemas.AccountExport;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -2071,6 +2754,28 @@ declare namespace Paths {
              * A dilemma as one viewer sees it.
              */
             Components.Schemas.DilemmaCard;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace GetEvidenceFile {
+        namespace Parameters {
+            export type FileName = /* FileName */ Components.Schemas.FileName;
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+            /**
+             * Mediaid
+             */
+            export type MediaId = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+            mediaId: /* Mediaid */ Parameters.MediaId /* uuid */;
+            fileName: Parameters.FileName;
+        }
+        namespace Responses {
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -2532,6 +3237,56 @@ declare namespace Paths {
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
     }
+    namespace ListModerationActions {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[LogEntry] */ Components.Schemas.PageLogEntry;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace ListModerationQueue {
+        namespace Parameters {
+            /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            export type Cursor = /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            string | null;
+        }
+        export interface QueryParameters {
+            cursor?: /**
+             * Cursor
+             * `nextCursor` of the previous page
+             */
+            Parameters.Cursor;
+        }
+        namespace Responses {
+            export type $200 = /* Page[QueueItem] */ Components.Schemas.PageQueueItem;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
     namespace ListNotifications {
         namespace Parameters {
             /**
@@ -2973,6 +3728,22 @@ declare namespace Paths {
              * The part of a profile that the list of blocked users also shows.
              */
             Components.Schemas.BlockStatus;
+            export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+            export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
+        }
+    }
+    namespace UndoModerationAction {
+        namespace Parameters {
+            /**
+             * Id
+             */
+            export type Id = string; // uuid
+        }
+        export interface PathParameters {
+            id: /* Id */ Parameters.Id /* uuid */;
+        }
+        namespace Responses {
+            export type $200 = /* LogEntry */ Components.Schemas.LogEntry;
             export type $4XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
             export type $5XX = /* ErrorResponse */ Components.Schemas.ErrorResponse;
         }
@@ -3588,6 +4359,22 @@ export interface OperationMethods {
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.UpdateAccount.Responses.$200>
   /**
+   * deleteAccount - Delete Account
+   */
+  'deleteAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.DeleteAccount.Responses.$204>
+  /**
+   * exportAccount - Export Account
+   */
+  'exportAccount'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ExportAccount.Responses.$200>
+  /**
    * getAccountStatus - Get Account Status
    * 
    * Also answers a suspended user, with the reason.
@@ -3667,6 +4454,71 @@ export interface OperationMethods {
     data?: any,
     config?: AxiosRequestConfig  
   ): OperationResponse<Paths.SignOut.Responses.$204>
+  /**
+   * createReport - Create Report
+   */
+  'createReport'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.CreateReport.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CreateReport.Responses.$201>
+  /**
+   * listModerationQueue - List Queue
+   * 
+   * Underage reports come first, then the targets with the most reporters, then the oldest.
+   */
+  'listModerationQueue'(
+    parameters?: Parameters<Paths.ListModerationQueue.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListModerationQueue.Responses.$200>
+  /**
+   * countModerationQueue - Count Queue Items
+   */
+  'countModerationQueue'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.CountModerationQueue.Responses.$200>
+  /**
+   * listModerationActions - List Actions
+   */
+  'listModerationActions'(
+    parameters?: Parameters<Paths.ListModerationActions.QueryParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ListModerationActions.Responses.$200>
+  /**
+   * applyModerationAction - Apply Action
+   * 
+   * Resolve every open report on the target.
+   * 
+   * If they are already resolved, the same action returns the existing entry, and a different
+   * action returns 409 `already_resolved`.
+   */
+  'applyModerationAction'(
+    parameters?: Parameters<UnknownParamsObject> | null,
+    data?: Paths.ApplyModerationAction.RequestBody,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.ApplyModerationAction.Responses.$201>
+  /**
+   * undoModerationAction - Undo Action
+   * 
+   * Reverse the action, and return its reports to the queue.
+   */
+  'undoModerationAction'(
+    parameters?: Parameters<Paths.UndoModerationAction.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<Paths.UndoModerationAction.Responses.$200>
+  /**
+   * getEvidenceFile - Get Evidence File
+   */
+  'getEvidenceFile'(
+    parameters?: Parameters<Paths.GetEvidenceFile.PathParameters> | null,
+    data?: any,
+    config?: AxiosRequestConfig  
+  ): OperationResponse<any>
   /**
    * getHealth - Get Health
    */
@@ -4300,6 +5152,14 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.GetAccount.Responses.$200>
     /**
+     * deleteAccount - Delete Account
+     */
+    'delete'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.DeleteAccount.Responses.$204>
+    /**
      * updateAccount - Update Account
      */
     'patch'(
@@ -4307,6 +5167,16 @@ export interface PathsDictionary {
       data?: Paths.UpdateAccount.RequestBody,
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.UpdateAccount.Responses.$200>
+  }
+  ['/account/export']: {
+    /**
+     * exportAccount - Export Account
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ExportAccount.Responses.$200>
   }
   ['/account/status']: {
     /**
@@ -4404,6 +5274,83 @@ export interface PathsDictionary {
       config?: AxiosRequestConfig  
     ): OperationResponse<Paths.SignOut.Responses.$204>
   }
+  ['/reports']: {
+    /**
+     * createReport - Create Report
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.CreateReport.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CreateReport.Responses.$201>
+  }
+  ['/moderation/queue']: {
+    /**
+     * listModerationQueue - List Queue
+     * 
+     * Underage reports come first, then the targets with the most reporters, then the oldest.
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListModerationQueue.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListModerationQueue.Responses.$200>
+  }
+  ['/moderation/queue/count']: {
+    /**
+     * countModerationQueue - Count Queue Items
+     */
+    'get'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.CountModerationQueue.Responses.$200>
+  }
+  ['/moderation/actions']: {
+    /**
+     * applyModerationAction - Apply Action
+     * 
+     * Resolve every open report on the target.
+     * 
+     * If they are already resolved, the same action returns the existing entry, and a different
+     * action returns 409 `already_resolved`.
+     */
+    'post'(
+      parameters?: Parameters<UnknownParamsObject> | null,
+      data?: Paths.ApplyModerationAction.RequestBody,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ApplyModerationAction.Responses.$201>
+    /**
+     * listModerationActions - List Actions
+     */
+    'get'(
+      parameters?: Parameters<Paths.ListModerationActions.QueryParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.ListModerationActions.Responses.$200>
+  }
+  ['/moderation/actions/{id}/undo']: {
+    /**
+     * undoModerationAction - Undo Action
+     * 
+     * Reverse the action, and return its reports to the queue.
+     */
+    'post'(
+      parameters?: Parameters<Paths.UndoModerationAction.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<Paths.UndoModerationAction.Responses.$200>
+  }
+  ['/moderation/cases/{id}/media/{mediaId}/{fileName}']: {
+    /**
+     * getEvidenceFile - Get Evidence File
+     */
+    'get'(
+      parameters?: Parameters<Paths.GetEvidenceFile.PathParameters> | null,
+      data?: any,
+      config?: AxiosRequestConfig  
+    ): OperationResponse<any>
+  }
   ['/health']: {
     /**
      * getHealth - Get Health
@@ -4420,12 +5367,16 @@ export type Client = OpenAPIClient<OperationMethods, PathsDictionary>
 
 
 export type Account = Components.Schemas.Account;
+export type AccountExport = Components.Schemas.AccountExport;
 export type AccountStatus = Components.Schemas.AccountStatus;
 export type AccountUpdate = Components.Schemas.AccountUpdate;
+export type ActionKind = Components.Schemas.ActionKind;
+export type ActionRequest = Components.Schemas.ActionRequest;
 export type Agreement = Components.Schemas.Agreement;
 export type AuraKind = Components.Schemas.AuraKind;
 export type AuraRules = Components.Schemas.AuraRules;
 export type AuraSource = Components.Schemas.AuraSource;
+export type AuthorHistory = Components.Schemas.AuthorHistory;
 export type BlockStatus = Components.Schemas.BlockStatus;
 export type CommentCreate = Components.Schemas.CommentCreate;
 export type CommentState = Components.Schemas.CommentState;
@@ -4444,6 +5395,20 @@ export type DilemmaCreate = Components.Schemas.DilemmaCreate;
 export type DilemmaOption = Components.Schemas.DilemmaOption;
 export type DilemmaState = Components.Schemas.DilemmaState;
 export type ErrorResponse = Components.Schemas.ErrorResponse;
+export type ExportedAuraEvent = Components.Schemas.ExportedAuraEvent;
+export type ExportedComment = Components.Schemas.ExportedComment;
+export type ExportedConversation = Components.Schemas.ExportedConversation;
+export type ExportedDilemma = Components.Schemas.ExportedDilemma;
+export type ExportedDilemmaReference = Components.Schemas.ExportedDilemmaReference;
+export type ExportedLike = Components.Schemas.ExportedLike;
+export type ExportedMessage = Components.Schemas.ExportedMessage;
+export type ExportedOption = Components.Schemas.ExportedOption;
+export type ExportedReaction = Components.Schemas.ExportedReaction;
+export type ExportedRecord = Components.Schemas.ExportedRecord;
+export type ExportedRelationship = Components.Schemas.ExportedRelationship;
+export type ExportedReport = Components.Schemas.ExportedReport;
+export type ExportedUpload = Components.Schemas.ExportedUpload;
+export type ExportedVote = Components.Schemas.ExportedVote;
 export type FeedTab = Components.Schemas.FeedTab;
 export type FileName = Components.Schemas.FileName;
 export type Gender = Components.Schemas.Gender;
@@ -4456,6 +5421,7 @@ export type Ladder = Components.Schemas.Ladder;
 export type LadderEntry = Components.Schemas.LadderEntry;
 export type LadderPeriod = Components.Schemas.LadderPeriod;
 export type Locale = Components.Schemas.Locale;
+export type LogEntry = Components.Schemas.LogEntry;
 export type MediaItem = Components.Schemas.MediaItem;
 export type MediaKind = Components.Schemas.MediaKind;
 export type Member = Components.Schemas.Member;
@@ -4482,7 +5448,9 @@ export type Page_CommentThread_ = Components.Schemas.PageCommentThread;
 export type Page_CommentView_ = Components.Schemas.PageCommentView;
 export type Page_ConversationDetail_ = Components.Schemas.PageConversationDetail;
 export type Page_DilemmaCard_ = Components.Schemas.PageDilemmaCard;
+export type Page_LogEntry_ = Components.Schemas.PageLogEntry;
 export type Page_NotificationPublic_ = Components.Schemas.PageNotificationPublic;
+export type Page_QueueItem_ = Components.Schemas.PageQueueItem;
 export type Page_UserListItem_ = Components.Schemas.PageUserListItem;
 export type Page_UserSummary_ = Components.Schemas.PageUserSummary;
 export type PasswordChangeRequest = Components.Schemas.PasswordChangeRequest;
@@ -4494,11 +5462,18 @@ export type PresenceChange = Components.Schemas.PresenceChange;
 export type PresencePing = Components.Schemas.PresencePing;
 export type Profile = Components.Schemas.Profile;
 export type PushTokenRegistration = Components.Schemas.PushTokenRegistration;
+export type QueueCount = Components.Schemas.QueueCount;
+export type QueueItem = Components.Schemas.QueueItem;
+export type QueueReport = Components.Schemas.QueueReport;
 export type Rank = Components.Schemas.Rank;
 export type RankThreshold = Components.Schemas.RankThreshold;
 export type ReactionSet = Components.Schemas.ReactionSet;
 export type ReadPosition = Components.Schemas.ReadPosition;
 export type ReadPositionUpdate = Components.Schemas.ReadPositionUpdate;
+export type ReasonCount = Components.Schemas.ReasonCount;
+export type ReportReason = Components.Schemas.ReportReason;
+export type ReportReceipt = Components.Schemas.ReportReceipt;
+export type ReportRequest = Components.Schemas.ReportRequest;
 export type Results = Components.Schemas.Results;
 export type ResultsSubscription = Components.Schemas.ResultsSubscription;
 export type ResultsUpdate = Components.Schemas.ResultsUpdate;
@@ -4508,6 +5483,8 @@ export type ShareLinkDetails = Components.Schemas.ShareLinkDetails;
 export type SignInRequest = Components.Schemas.SignInRequest;
 export type Significance = Components.Schemas.Significance;
 export type SupportContact = Components.Schemas.SupportContact;
+export type TargetKind = Components.Schemas.TargetKind;
+export type TargetSnapshot = Components.Schemas.TargetSnapshot;
 export type TypingActivity = Components.Schemas.TypingActivity;
 export type TypingSend = Components.Schemas.TypingSend;
 export type UnreadNotificationCount = Components.Schemas.UnreadNotificationCount;

@@ -162,9 +162,9 @@ async def connect_socket(runtime, server_url):
     """Open a `RecordingSocket` for a user."""
     sockets = []
 
-    async def connect(user):
+    async def connect(user, url=server_url):
         sockets.append(recording_socket := RecordingSocket())
-        await recording_socket.open(server_url, user.token)
+        await recording_socket.open(url, user.token)
         return recording_socket
 
     yield connect

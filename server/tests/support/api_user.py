@@ -20,6 +20,10 @@ class ApiUser(httpx.AsyncClient):
         self.email = user.email
         self.token = token
 
+    def open_network_client(self, url):
+        """Return a client with the user's token for a server in another process."""
+        return httpx.AsyncClient(base_url=url, headers=self.headers, timeout=30)
+
     async def call(self, method, path, **options):
         """Send a request that must succeed, and return its JSON body."""
         response = await self.request(method, path, **options)

@@ -1,5 +1,6 @@
 """The only writer of Aura: each change is a ledger entry and an equal change of the total."""
 
+from collections import Counter
 from dataclasses import dataclass
 from typing import Any
 from uuid import NAMESPACE_OID, UUID, uuid5
@@ -15,7 +16,7 @@ from tossup.models.notifications import NotificationKind
 from tossup.models.users import User
 from tossup.notifications.service import notify_users
 from tossup.users.locks import lock_users
-from tossup.users.ranks import RANK_THRESHOLDS
+from tossup.users.ranks import RANK_THRESHOLDS, Rank
 
 POINTS_BY_KIND = {
     AuraKind.VOTE_RECEIVED: 1,
@@ -40,6 +41,7 @@ _KIND = bindparam("entry_kind", type_=String)
 _SOURCE_ID = bindparam("entry_source_id", type_=Uuid)
 _ACTOR_ID = bindparam("entry_actor_id", type_=Uuid)
 _POINTS = bindparam("entry_points", type_=Integer)
+_ENTRY_COUNT = bindparam("entry_count", type_=Integer)
 _WEEK_START = bindparam("entry_week_start", type_=Date)
 
 _SUM_AWARD_POINTS = select(func.sum(AuraEvent.points)).where(
@@ -47,25 +49,30 @@ _SUM_AWARD_POINTS = select(func.sum(AuraEvent.points)).where(
     col(AuraEvent.source_id) == _SOURCE_ID,
     col(AuraEvent.kind) == _KIND,
 )
-_insert_entry = insert(AuraEvent).values(
-    id=func.gen_random_uuid(),
-    user_id=_USER_ID,
-    kind=_KIND,
-    points=_POINTS,
-    source_id=_SOURCE_ID,
-    actor_id=_ACTOR_ID,
-    created_at=NOW,
+_entry_columns = {
+    "id": func.gen_random_uuid(),
+    "user_id": _USER_ID,
+    "kind": _KIND,
+    "points": _POINTS,
+    "source_id": _SOURCE_ID,
+    "actor_id": _ACTOR_ID,
+    "created_at": NOW,
+}
+_insert_entries = insert(AuraEvent).from_select(
+    list(_entry_columns),
+    select(*_entry_columns.values()).select_from(func.generate_series(1, _ENTRY_COUNT)),
 )
-_APPEND_ENTRY = (
+_total_points = _POINTS * _ENTRY_COUNT
+_APPEND_ENTRIES = (
     update(User)
-    .add_cte(_insert_entry.cte("entry"))
+    .add_cte(_insert_entries.cte("entries"))
     .where(col(User.id) == _USER_ID)
     .values(
-        aura=col(User.aura) + _POINTS,
+        aura=col(User.aura) + _total_points,
         week_aura=case(
-            (col(User.week_start) == _WEEK_START, col(User.week_aura) + _POINTS),
+            (col(User.week_start) == _WEEK_START, col(User.week_aura) + _total_points),
             (col(User.week_start) > _WEEK_START, col(User.week_aura)),
-            else_=_POINTS,
+            else_=_total_points,
         ),
         week_start=func.greatest(User.week_start, _WEEK_START),
     )
@@ -76,16 +83,19 @@ _APPEND_ENTRY = (
 async def award_aura(transaction: Transaction, *awards: AuraAward) -> list[AuraAward]:
     """Grant the awards that are not held, and return those granted for the first time ever."""
     first_awards = []
-    totals = []
-    for award in await _prepare_awards(transaction, awards):
+    reached_ranks = []
+    for award, repeat_count in Counter(await _prepare_awards(transaction, awards)).items():
         held_points = await _sum_award_points(transaction, award)
         if held_points is None:
             first_awards.append(award)
         if not held_points:
-            total = await _append_entry(transaction, award, POINTS_BY_KIND[award.kind])
-            totals.append((award, total))
-    for award, total in totals:
-        await _notify_rank_up(transaction, award, total)
+            points = POINTS_BY_KIND[award.kind]
+            entry_count = 1 if award.actor_id else repeat_count
+            total = await _append_entries(transaction, award, points, entry_count)
+            ranks = _list_reached_ranks(total - points * entry_count, total)
+            reached_ranks += [(award.user_id, rank) for rank in ranks]
+    for user_id, rank in reached_ranks:
+        await _notify_rank_up(transaction, user_id, rank)
     return first_awards
 
 
@@ -93,7 +103,7 @@ async def reverse_aura(transaction: Transaction, *awards: AuraAward) -> None:
     """Append the negative entry of each award that is held."""
     for award in await _prepare_awards(transaction, awards):
         if held_points := await _sum_award_points(transaction, award):
-            await _append_entry(transaction, award, -held_points)
+            await _append_entries(transaction, award, -held_points, entry_count=1)
 
 
 async def _prepare_awards(
@@ -125,25 +135,29 @@ async def _sum_award_points(transaction: Transaction, award: AuraAward) -> int |
     return (await transaction.execute(_SUM_AWARD_POINTS, _build_parameters(award))).scalar()
 
 
-async def _append_entry(transaction: Transaction, award: AuraAward, points: int) -> int:
+async def _append_entries(
+    transaction: Transaction, award: AuraAward, points: int, entry_count: int
+) -> int:
     """Return the user's new total."""
     parameters = _build_parameters(award) | {
         "entry_points": points,
+        "entry_count": entry_count,
         "entry_week_start": get_week_start(transaction.now),
         "now": transaction.now,
     }
-    return int((await transaction.execute(_APPEND_ENTRY, parameters)).scalar_one())
+    return int((await transaction.execute(_APPEND_ENTRIES, parameters)).scalar_one())
 
 
-async def _notify_rank_up(transaction: Transaction, award: AuraAward, total: int) -> None:
-    previous_total = total - POINTS_BY_KIND[award.kind]
-    for rank, threshold in RANK_THRESHOLDS.items():
-        if previous_total < threshold <= total:
-            await notify_users(
-                transaction,
-                user_ids=[award.user_id],
-                kind=NotificationKind.RANK_UP,
-                # One ref_id per rank, so that regaining a rank does not notify again.
-                ref_id=uuid5(NAMESPACE_OID, rank),
-                rank=rank,
-            )
+def _list_reached_ranks(previous_total: int, total: int) -> list[Rank]:
+    return [rank for rank, minimum in RANK_THRESHOLDS.items() if previous_total < minimum <= total]
+
+
+async def _notify_rank_up(transaction: Transaction, user_id: UUID, rank: Rank) -> None:
+    await notify_users(
+        transaction,
+        user_ids=[user_id],
+        kind=NotificationKind.RANK_UP,
+        # One ref_id per rank, so that regaining a rank does not notify again.
+        ref_id=uuid5(NAMESPACE_OID, rank),
+        rank=rank,
+    )

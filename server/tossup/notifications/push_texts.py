@@ -3,7 +3,7 @@
 from tossup.models.users import Locale
 from tossup.notifications.schemas import NotificationPublic
 
-_TEXTS = {
+TITLES_BY_LOCALE = {
     Locale.EN: {
         "vote": "New votes on your dilemma",
         "comment": "{name} commented",
@@ -31,7 +31,7 @@ _TEXTS = {
 
 def format_push_title(notification: NotificationPublic, locale: Locale) -> str:
     name = notification.actor.display_name if notification.actor else ""
-    return _TEXTS[locale][notification.kind].format(name=name)
+    return TITLES_BY_LOCALE[locale][notification.kind].format(name=name)
 
 
 def format_push_body(notification: NotificationPublic) -> str:

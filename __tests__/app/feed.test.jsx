@@ -104,6 +104,18 @@ test('a dilemma leaves the Needs votes row once the viewer votes on it', async (
   expect(screen.getByText('Still waiting')).toBeOnTheScreen()
 })
 
+test('the Needs votes row stays in position after the last vote', async () => {
+  const dilemma = buildDilemma()
+  network.on('getFeed', buildPage([dilemma]))
+  network.on('listDilemmasNeedingVotes', buildPage([dilemma]))
+  network.on('castVote', addResults(dilemma))
+  await renderFeed()
+
+  await pressByRole('button', 'Lisbon')
+
+  expect(screen.getByText('You’ve answered them all. Thank you!')).toBeOnTheScreen()
+})
+
 test('a refused save rolls back', async () => {
   network.on('getFeed', buildPage([buildDilemma()]))
   network.on('saveDilemma', apiError(404, 'not_found'))

@@ -1,5 +1,5 @@
 import { castVotes, getCard, recordOutcome } from '../support/dilemmas'
-import { createPhotoFile } from '../support/mediaFiles'
+import { createMediaFiles } from '../support/mediaFiles'
 import { setOffline } from '../support/network'
 import { defineScreenshots } from '../support/screenshots'
 
@@ -10,19 +10,30 @@ const repeatToLength = (text, length) => text.repeat(length).slice(0, length).tr
 const pressButton = (name) => (page) => page.getByRole('button', { name }).first().click()
 
 /** Returns a `setUp` that opens a new dilemma as its author, a voter, or someone yet to vote. */
-function setUpDilemma({ viewer, counts = [], photoCount = 0, authorProfile, prepare, ...fields }) {
+function setUpDilemma({
+  viewer,
+  counts = [],
+  photoNames = [],
+  hasPictureOptions = true,
+  authorProfile,
+  prepare,
+  ...fields
+}) {
   return async (backend) => {
     const author = await backend.createUser({ displayName: 'Theo', ...authorProfile })
-    const photos = []
-    for (let index = 0; index < photoCount; index += 1) {
-      photos.push(await backend.uploadMedia(author, await createPhotoFile(index)))
-    }
+    const photos = await Promise.all(
+      createMediaFiles(photoNames).map((file) => backend.uploadMedia(author, file)),
+    )
     const labels = fields.options ?? ['Lisbon', 'Copenhagen', 'Stay home']
     const dilemma = await backend.createDilemma(author, {
       text: 'One free week in May. Where to?',
       tags: ['travel'],
       ...fields,
-      options: labels.map((label, index) => ({ label, mediaId: photos[index]?.id })),
+      options: labels.map((label, index) => ({
+        label,
+        mediaId: hasPictureOptions ? photos[index]?.id : null,
+      })),
+      mediaIds: photos.map(({ id }) => id),
     })
     await castVotes(backend, dilemma, counts)
     const user = viewer === 'author' ? author : await backend.createUser()
@@ -73,7 +84,20 @@ defineScreenshots('dilemma-pending', {
   states: ['default'],
 })
 defineScreenshots('dilemma-pictures', {
-  setUp: setUpDilemma({ viewer: 'voter', counts: [1, 3, 1], photoCount: 3 }),
+  setUp: setUpDilemma({
+    viewer: 'voter',
+    counts: [1, 3, 1],
+    text: 'Which one for the birthday?',
+    tags: ['food'],
+    options: ['Strawberry', 'Chocolate and cherry', 'Lemon'],
+    photoNames: ['cake-strawberry', 'cake-chocolate', 'cake-lemon'],
+  }),
+})
+defineScreenshots('dilemma-pager', {
+  setUp: setUpDilemma({
+    photoNames: ['landscape-city', 'landscape-lake'],
+    hasPictureOptions: false,
+  }),
 })
 defineScreenshots('dilemma-longest', {
   setUp: setUpDilemma({

@@ -53,7 +53,7 @@ export function DilemmaHeader({ dilemma }) {
 
 const styles = StyleSheet.create({
   // With large fonts the countdown wraps below the author.
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   author: {
     flexGrow: 1,
     flexShrink: 1,

@@ -12,19 +12,28 @@ import { Text } from '../ui/Text'
 import { CountdownCaption } from './Countdown'
 
 const TILE_WIDTH = 252
+// Two lines of the question and the caption.
+const TILE_HEIGHT = 82
 
-/** A short row of dilemmas with few votes. It renders nothing when there are none. */
+/**
+ * A short row of dilemmas with few votes. A vote removes its tile at once, but the row keeps its
+ * height until the next fetch, so that the card just voted on does not move.
+ */
 export function NeedsVotesRow() {
   const { t } = useTranslation('dilemmas')
   const styles = useStyles()
   const openDilemma = useOpenDilemma()
-  const { data: dilemmas } = useNeedsVotes()
-  if (!dilemmas?.length) return null
+  const { data } = useNeedsVotes()
+  if (!data?.items.length) return null
+
+  const dilemmas = data.items.filter(
+    ({ state, viewerOptionId }) => state === 'open' && !viewerOptionId,
+  )
 
   return (
     <View role="region" aria-label={t('feed.needsVotes')}>
       <View style={styles.heading}>
-        <Icon name="hand-left" size={15} color="aura" />
+        <Icon name="megaphone" size={15} color="aura" />
         <Text role="heading" variant="captionStrong" color="aura">
           {t('feed.needsVotes')}
         </Text>
@@ -54,6 +63,14 @@ export function NeedsVotesRow() {
             </View>
           </Pressable>
         ))}
+        {dilemmas.length === 0 && (
+          <View style={[styles.tile, styles.thanksTile]}>
+            <Icon name="checkmark-circle" color="primary" />
+            <Text variant="bodyStrong" color="primary" style={styles.tileText}>
+              {t('feed.allAnswered')}
+            </Text>
+          </View>
+        )}
       </ScrollView>
     </View>
   )
@@ -69,11 +86,13 @@ const useStyles = defineStyles((colors) => ({
     flexGrow: 1,
     gap: 10,
     width: TILE_WIDTH,
+    minHeight: TILE_HEIGHT,
     padding: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
     ...shadows.card,
   },
+  thanksTile: { alignItems: 'center', backgroundColor: colors.primaryContainer },
   tileText: { flex: 1, justifyContent: 'space-between', gap: 2 },
   question: { lineHeight: 19 },
 }))

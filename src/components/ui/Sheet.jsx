@@ -45,7 +45,7 @@ export function Sheet({ visible, onClose, onHidden, title, padded = true, childr
   return (
     <Modal
       isVisible={isPresented}
-      aria-label={title}
+      aria-label={title ?? t('options')}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={ENTER_DURATION_MS}

@@ -10,15 +10,10 @@ export function useFeed(tab) {
   })
 }
 
-const selectUnanswered = ({ items }) =>
-  items.filter((dilemma) => dilemma.state === 'open' && !dilemma.viewerOptionId)
-
-/** Open dilemmas with few votes. One leaves the list as soon as the viewer votes on it. */
 export function useNeedsVotes() {
   return useApiQuery({
     queryKey: dilemmaKeys.needsVotes(),
     request: (api) => api.listDilemmasNeedingVotes(),
-    select: selectUnanswered,
   })
 }
 

@@ -64,7 +64,8 @@ export function ChatEffects() {
 
   useSocketEvent('conversation:changed', ({ conversationId }) => {
     invalidateConversations(queryClient)
-    if (conversationId) queryClient.invalidateQueries({ queryKey: chatKeys.messages(conversationId) })
+    if (conversationId)
+      queryClient.invalidateQueries({ queryKey: chatKeys.messages(conversationId) })
   })
 
   useSocketEvent('presence:changed', ({ userId, online }) =>

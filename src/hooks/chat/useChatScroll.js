@@ -26,12 +26,9 @@ export function useChatScroll({ hasNewer, startsAtEnd }) {
     listRef.current?.scrollToEnd({ animated: false })
   }, [setFollowing])
 
-  const scrollToRow = useCallback(
-    (index, { animated }) => {
-      listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.5 })
-    },
-    [],
-  )
+  const scrollToRow = useCallback((index, { animated }) => {
+    listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.5 })
+  }, [])
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y

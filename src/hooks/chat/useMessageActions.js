@@ -23,7 +23,9 @@ export function useMessageActions() {
   const { accountId } = useSession()
   const { retry, discard } = useOfflineQueue()
   const { mutate: requestChange } = useApiMutation({
-    request: async (_api, { event, ...payload }) => ({ data: await socket.request(event, payload) }),
+    request: async (_api, { event, ...payload }) => ({
+      data: await socket.request(event, payload),
+    }),
     onSuccess: (message) => applyMessageChange(queryClient, message),
   })
 
@@ -35,7 +37,11 @@ export function useMessageActions() {
           (reaction) => reaction.userId === accountId && reaction.emoji === emoji,
         )
         haptics.playSelection()
-        requestChange({ event: 'reaction:set', messageId: message.id, emoji: isCurrent ? null : emoji })
+        requestChange({
+          event: 'reaction:set',
+          messageId: message.id,
+          emoji: isCurrent ? null : emoji,
+        })
       },
 
       async copyText(message) {

@@ -37,7 +37,8 @@ export function useTypingUserIds() {
   }, [oldestEntry])
 
   return useMemo(
-    () => mapValues(groupBy(entries, 'conversationId'), (group) => group.map(({ userId }) => userId)),
+    () =>
+      mapValues(groupBy(entries, 'conversationId'), (group) => group.map(({ userId }) => userId)),
     [entries],
   )
 }

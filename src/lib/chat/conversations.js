@@ -16,7 +16,11 @@ export function getRequester(conversation, viewerId) {
 }
 
 export function getConversationTitle(conversation, viewerId) {
-  return conversation.name ?? getPeer(conversation, viewerId)?.displayName ?? i18n.t('chat:deletedAccount')
+  return (
+    conversation.name ??
+    getPeer(conversation, viewerId)?.displayName ??
+    i18n.t('chat:deletedAccount')
+  )
 }
 
 /** The members whom a block or suspension hides from the viewer. */
@@ -57,5 +61,7 @@ export function formatReadState(conversation, viewerId, sequence) {
     ({ id, lastReadSequence }) => id !== viewerId && lastReadSequence >= sequence,
   ).length
   if (count === 0) return i18n.t('chat:status.sent')
-  return isGroup(conversation) ? i18n.t('chat:status.seenBy', { count }) : i18n.t('chat:status.seen')
+  return isGroup(conversation)
+    ? i18n.t('chat:status.seenBy', { count })
+    : i18n.t('chat:status.seen')
 }

@@ -47,7 +47,8 @@ export function buildMessageRows(messages, { viewerId, hasOlder, firstUnreadSequ
       ? getLocalDay(previous) !== getLocalDay(message) ||
         getGapMs(previous, message) >= SEPARATOR_GAP_MS
       : !hasOlder
-    if (needsSeparator) rows.push({ type: 'time', key: `time:${key}`, timestamp: message.createdAt })
+    if (needsSeparator)
+      rows.push({ type: 'time', key: `time:${key}`, timestamp: message.createdAt })
     if (message.sequence === firstUnreadSequence) rows.push({ type: 'unread', key: 'unread' })
 
     const previousRow = rows.at(-1)

@@ -67,7 +67,9 @@ export function extendWindow(window, page, direction) {
   return {
     ...window,
     messages: mergeMessages(window.messages, page.items),
-    ...(direction === 'older' ? { hasOlder: page.nextCursor !== null } : { hasNewer: page.hasNewer }),
+    ...(direction === 'older'
+      ? { hasOlder: page.nextCursor !== null }
+      : { hasNewer: page.hasNewer }),
   }
 }
 

@@ -1,3 +1,4 @@
+import { messageHandler } from './message'
 import { voteHandler } from './vote'
 
 /**
@@ -15,5 +16,6 @@ import { voteHandler } from './vote'
 
 /** @type {Record<string, QueueHandler>} */
 export const queueHandlers = {
+  message: messageHandler,
   vote: voteHandler,
 }

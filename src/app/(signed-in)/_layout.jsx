@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router'
 
+import { ChatEffects } from '../../components/chat/ChatEffects'
 import { MODAL_OPTIONS, STACK_OPTIONS } from '../../components/navigation/stackOptions'
 
 // A deep link opens above the tabs, so that Back leads to the feed.
@@ -7,10 +8,13 @@ export const unstable_settings = { anchor: '(tabs)' }
 
 export default function SignedInLayout() {
   return (
-    <Stack screenOptions={STACK_OPTIONS}>
-      <Stack.Screen name="(tabs)" />
-      <Stack.Screen name="compose" options={MODAL_OPTIONS} />
-      <Stack.Screen name="report" options={MODAL_OPTIONS} />
-    </Stack>
+    <>
+      <ChatEffects />
+      <Stack screenOptions={STACK_OPTIONS}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="compose" options={MODAL_OPTIONS} />
+        <Stack.Screen name="report" options={MODAL_OPTIONS} />
+      </Stack>
+    </>
   )
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import http from 'node:http'
 
 import { OpenAPIClientAxios } from 'openapi-client-axios'
 
@@ -15,7 +16,9 @@ function addResponseToMessage(error) {
 export function createBackend(url) {
   function createApi(token) {
     const headers = token ? { Authorization: `Bearer ${token}` } : {}
-    const axiosConfigDefaults = { baseURL: url, headers, proxy: false }
+    // The server may close an idle connection just as a test reuses it.
+    const httpAgent = new http.Agent({ keepAlive: false })
+    const axiosConfigDefaults = { baseURL: url, headers, httpAgent, proxy: false }
     const api = new OpenAPIClientAxios({ definition, axiosConfigDefaults, quick: true }).initSync()
     api.interceptors.response.use(null, addResponseToMessage)
     return api

@@ -67,14 +67,15 @@ class User(SQLModel, table=True):
 def _remove_matches(value: Any, pattern: str) -> ColumnElement[str]:
     # PostgreSQL uses an expression index only if the statement spells out the same constants.
     constants = (literal_column(f"'{part}'::text", String) for part in (pattern, "", "g"))
-    return func.regexp_replace(value, *constants)
+    return func.regexp_replace(value, *constants, type_=String)
 
 
 def build_search_term(value: Any) -> ColumnElement[str]:
     """Convert `value` to lower case without accents. Terms compare by code point."""
-    decomposed_value = func.normalize(value, literal_column("NFKD"))
-    unaccented_value = _remove_matches(decomposed_value, r"[\u0300-\u036f]")
-    return func.lower(unaccented_value, type_=String).collate("C")
+    # The result inherits the collation. Alembic does not reflect one on the outermost expression.
+    lower_case_value = func.lower(value, type_=String).collate("C")
+    decomposed_value = func.normalize(lower_case_value, literal_column("NFKD"))
+    return _remove_matches(decomposed_value, r"[\u0300-\u036f]")
 
 
 USER_SEARCH_TERMS = {

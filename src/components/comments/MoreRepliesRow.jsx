@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next'
+
+import { useMoreReplies } from '../../hooks/comments/useMoreReplies'
+import { Icon } from '../ui/Icon'
+import { Spinner } from '../ui/Spinner'
+import { CommentAction, CommentActions, CommentLayout } from './CommentLayout'
+
+/**
+ * @param {object} props
+ * @param {{ thread: object, cursor: string, remainingCount: number }} props.row
+ */
+export function MoreRepliesRow({ row }) {
+  const { t } = useTranslation('comments')
+  const { mutate, isPending, variables } = useMoreReplies()
+  // The list may have recycled this cell for another thread.
+  const isLoading = isPending && variables.thread.id === row.thread.id
+
+  return (
+    <CommentLayout
+      isReply
+      avatar={isLoading ? <Spinner /> : <Icon name="return-down-forward" size={18} color="primary" />}
+    >
+      <CommentActions>
+        <CommentAction
+          color="primary"
+          label={t('moreReplies', { count: row.remainingCount })}
+          disabled={isLoading}
+          onPress={() => mutate(row)}
+        />
+      </CommentActions>
+    </CommentLayout>
+  )
+}

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native'
+
+import { spacing } from '../../constants/theme'
+import { useOpenProfile } from '../../hooks/users/useOpenProfile'
+import { Avatar } from '../ui/Avatar'
+import { Pressable } from '../ui/Pressable'
+import { RankBadge } from '../ui/RankBadge'
+import { Text } from '../ui/Text'
+
+/**
+ * A person in a list. Pressing the row opens their profile.
+ *
+ * @param {object} props - Other props, such as `role` and `aria-checked`, go to the pressable part.
+ * @param {import('../../api/generated/types').UserSummary} props.user
+ * @param {(() => void) | null} [props.onPress] - Replaces opening the profile; null disables it.
+ * @param {string} [props.subtitle] - Replaces the handle.
+ * @param {boolean} [props.online]
+ * @param {import('react').ReactNode} [props.accessory] - At the end of the pressable part.
+ * @param {import('react').ReactNode} [props.trailing] - Outside the pressable part, so may be a button.
+ */
+export function UserRow({ user, onPress, subtitle, online, accessory, trailing, ...rowProps }) {
+  const openProfile = useOpenProfile()
+  const Row = onPress === null ? View : Pressable
+  const pressProps = onPress !== null && {
+    feedback: 'highlight',
+    'aria-label': `${user.displayName}, @${user.handle}`,
+    onPress: onPress ?? (() => openProfile(user)),
+  }
+
+  return (
+    <View style={styles.container}>
+      <Row style={[styles.main, trailing && styles.mainBeforeTrailing]} {...pressProps} {...rowProps}>
+        <Avatar user={user} size={44} online={online} />
+        <View style={styles.names}>
+          <View style={styles.nameRow}>
+            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+              {user.displayName}
+            </Text>
+            <RankBadge rank={user.rank} />
+          </View>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {subtitle ?? `@${user.handle}`}
+          </Text>
+        </View>
+        {accessory}
+      </Row>
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  mainBeforeTrailing: { paddingRight: spacing.sm },
+  names: { flex: 1 },
+  // The badge moves to its own line rather than cut the name short.
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { flexShrink: 1 },
+  trailing: { paddingRight: spacing.lg },
+})

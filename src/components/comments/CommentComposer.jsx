@@ -57,7 +57,11 @@ export function CommentComposer({ dilemmaId, onSent, ref }) {
         <>
           {draft.target && <ReplyTarget name={draft.target.name} onCancel={draft.cancelReply} />}
           {mentionQuery !== null && (
-            <MentionSuggestions dilemmaId={dilemmaId} query={mentionQuery} onSelect={insertMention} />
+            <MentionSuggestions
+              dilemmaId={dilemmaId}
+              query={mentionQuery}
+              onSelect={insertMention}
+            />
           )}
         </>
       }

@@ -18,7 +18,9 @@ export function MoreRepliesRow({ row }) {
   return (
     <CommentLayout
       isReply
-      avatar={isLoading ? <Spinner /> : <Icon name="return-down-forward" size={18} color="primary" />}
+      avatar={
+        isLoading ? <Spinner /> : <Icon name="return-down-forward" size={18} color="primary" />
+      }
     >
       <CommentActions>
         <CommentAction

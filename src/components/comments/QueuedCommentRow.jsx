@@ -32,7 +32,10 @@ export function QueuedCommentRow({ item, isReply }) {
   const statusColor = isFailed ? 'error' : 'textSecondary'
 
   return (
-    <CommentLayout isReply={isReply} avatar={<Avatar user={account} size={getAvatarSize(isReply)} />}>
+    <CommentLayout
+      isReply={isReply}
+      avatar={<Avatar user={account} size={getAvatarSize(isReply)} />}
+    >
       <CommentHeading name={account?.displayName ?? t('common:you')}>
         <Icon name={isFailed ? 'alert-circle' : 'time-outline'} size={14} color={statusColor} />
         <Text variant="caption" color={statusColor}>

@@ -29,7 +29,11 @@ export function UserRow({ user, onPress, subtitle, online, accessory, trailing, 
 
   return (
     <View style={styles.container}>
-      <Row style={[styles.main, trailing && styles.mainBeforeTrailing]} {...pressProps} {...rowProps}>
+      <Row
+        style={[styles.main, trailing && styles.mainBeforeTrailing]}
+        {...pressProps}
+        {...rowProps}
+      >
         <Avatar user={user} size={44} online={online} />
         <View style={styles.names}>
           <View style={styles.nameRow}>

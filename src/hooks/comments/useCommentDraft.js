@@ -26,7 +26,12 @@ export function useCommentDraft(dilemmaId) {
   /** Returns the id of the queued item. */
   function send() {
     const { text, target } = draft
-    const payload = { dilemmaId, text: text.trim(), parentId: target?.id, threadId: target?.threadId }
+    const payload = {
+      dilemmaId,
+      text: text.trim(),
+      parentId: target?.id,
+      threadId: target?.threadId,
+    }
     const itemId = enqueue('comment', payload)
     clearDraft()
     return itemId

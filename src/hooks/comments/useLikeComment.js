@@ -7,7 +7,8 @@ export function useLikeComment() {
   const toggle = useOptimisticToggle({
     field: 'isLiked',
     countField: 'likeCount',
-    request: (api, { id }, isLiked) => (isLiked ? api.likeComment({ id }) : api.unlikeComment({ id })),
+    request: (api, { id }, isLiked) =>
+      isLiked ? api.likeComment({ id }) : api.unlikeComment({ id }),
   })
 
   return function toggleLike(comment) {

@@ -1,3 +1,4 @@
+import { commentHandler } from './comment'
 import { messageHandler } from './message'
 import { voteHandler } from './vote'
 
@@ -16,6 +17,7 @@ import { voteHandler } from './vote'
 
 /** @type {Record<string, QueueHandler>} */
 export const queueHandlers = {
+  comment: commentHandler,
   message: messageHandler,
   vote: voteHandler,
 }

@@ -7,6 +7,7 @@ import { dilemmaKeys } from '../../api/queryKeys/dilemmas'
 import { useFeed } from '../../hooks/dilemmas/useDilemmaLists'
 import { EmptyState } from '../ui/EmptyState'
 import { SegmentedControl } from '../ui/SegmentedControl'
+import { SuggestedUsers } from '../users/SuggestedUsers'
 import { DilemmaList } from './DilemmaList'
 import { NeedsVotesRow } from './NeedsVotesRow'
 
@@ -78,6 +79,7 @@ function EmptyFollowing() {
         message={t('feed.followingEmptyMessage')}
         action={{ label: t('feed.findPeople'), onPress: () => router.navigate('/search') }}
       />
+      <SuggestedUsers />
     </>
   )
 }

@@ -4,6 +4,7 @@ import { Button as PaperButton } from 'react-native-paper'
 import { fontScaleCaps, MIN_TOUCH_TARGET, radii, spacing, typography } from '../../constants/theme'
 import { useTheme } from '../../hooks/theme/useTheme'
 import { Icon } from './Icon'
+import { Spinner } from './Spinner'
 
 const VARIANTS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -38,17 +39,20 @@ export function Button({
 }) {
   const { colors } = useTheme()
   const { background, foreground } = VARIANTS[variant]
-  const renderIcon = () => (
-    <Icon name={icon} size={20} color={disabled ? 'textSecondary' : foreground} />
-  )
+  const iconColor = disabled ? 'textSecondary' : foreground
+  const renderIcon = () =>
+    loading ? (
+      <Spinner size={18} color={iconColor} />
+    ) : (
+      <Icon name={icon} size={20} color={iconColor} />
+    )
 
   return (
     <PaperButton
       mode={background ? 'contained' : 'text'}
       buttonColor={colors[background]}
       textColor={colors[foreground]}
-      icon={icon && renderIcon}
-      loading={loading}
+      icon={icon || loading ? renderIcon : undefined}
       disabled={disabled}
       onPress={() => !loading && onPress()}
       accessibilityLabel={accessibilityLabel}

@@ -6,7 +6,6 @@ import { countCodePoints } from '../../lib/text'
 import { CharacterCounter } from './CharacterCounter'
 import { IconButton } from './IconButton'
 import { ScreenFooter } from './ScreenFooter'
-import { Text } from './Text'
 import { TextInput } from './TextInput'
 
 const COUNTER_THRESHOLD_RATIO = 0.9
@@ -49,19 +48,15 @@ export function ComposerBar({
       )}
       <View style={styles.row}>
         {leading}
-        <View style={styles.frame}>
-          {/* An invisible copy of the text gives the frame its height, up to MAX_INPUT_HEIGHT. */}
-          <Text aria-hidden style={[styles.text, styles.sizer]}>{`${value}\u200b`}</Text>
-          <TextInput
-            ref={inputRef}
-            multiline
-            label={placeholder}
-            placeholder={placeholder}
-            value={value}
-            style={[styles.text, styles.input]}
-            {...inputProps}
-          />
-        </View>
+        <TextInput
+          ref={inputRef}
+          multiline
+          label={placeholder}
+          placeholder={placeholder}
+          value={value}
+          style={styles.input}
+          {...inputProps}
+        />
         <IconButton
           icon="arrow-up"
           variant="filled"
@@ -77,15 +72,14 @@ export function ComposerBar({
 const useStyles = defineStyles((colors) => ({
   footer: { paddingTop: 10 },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  frame: {
+  input: {
     flex: 1,
     minHeight: MIN_TOUCH_TARGET,
     maxHeight: MAX_INPUT_HEIGHT,
-    overflow: 'hidden',
+    paddingHorizontal: spacing.lg,
+    paddingTop: 11,
+    paddingBottom: 11,
     borderRadius: MIN_TOUCH_TARGET / 2,
     backgroundColor: colors.surfaceVariant,
   },
-  text: { paddingHorizontal: spacing.lg, paddingTop: 11, paddingBottom: 11 },
-  sizer: { opacity: 0 },
-  input: { position: 'absolute', inset: 0 },
 }))

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
+import { CommentThread } from '../../../../components/comments/CommentThread'
 import { AuthorTools } from '../../../../components/dilemmas/AuthorTools'
 import { DilemmaCard } from '../../../../components/dilemmas/DilemmaCard'
 import { DilemmaHeaderActions } from '../../../../components/dilemmas/DilemmaHeaderActions'
@@ -14,7 +15,7 @@ import { useLiveResults } from '../../../../hooks/dilemmas/useLiveResults'
 
 export default function DilemmaScreen() {
   const { t } = useTranslation('dilemmas')
-  const { id, shareId } = useLocalSearchParams()
+  const { id, shareId, commentId } = useLocalSearchParams()
   const query = useDilemma(id)
   const action = useBrowseFeedAction()
   const dilemma = query.error?.status === 404 ? undefined : query.data
@@ -27,7 +28,8 @@ export default function DilemmaScreen() {
         <AuthorTools dilemma={dilemma} />
       </>
     )
-    return <ScrollContainer>{header}</ScrollContainer>
+    if (dilemma.state === 'hidden') return <ScrollContainer>{header}</ScrollContainer>
+    return <CommentThread dilemma={dilemma} header={header} focusedCommentId={commentId} />
   }
 
   return (

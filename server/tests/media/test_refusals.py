@@ -1,4 +1,5 @@
 import struct
+from fractions import Fraction
 from io import BytesIO
 
 import av
@@ -169,6 +170,15 @@ async def test_video_of_61_seconds_is_refused(assert_refused):
     content = create_video(frame_count=61, frame_rate=1)
 
     assert "60 seconds" in await assert_refused(content, 422, "video_too_long")
+
+
+async def test_long_video_whose_headers_claim_a_short_duration_is_refused(assert_refused):
+    content = bytearray(create_video(frame_count=2, frame_rate=Fraction(1, 40), size=(16, 16)))
+    content = content.replace(b"edts", b"free")
+    for box_type in (b"mvhd", b"mdhd"):
+        struct.pack_into(">I", content, content.index(box_type) + 20, 1)  # The duration.
+
+    await assert_refused(bytes(content), 422, "video_too_long")
 
 
 @pytest.mark.parametrize("size", [(4098, 16), (2400, 2400)])

@@ -31,7 +31,14 @@ def _check_resolution(width: int, height: int) -> None:
         raise VideoResolutionTooHighError
 
 
-def _check_duration(seconds: float) -> None:
+def _check_frame_count(frame_count: int) -> None:
+    if frame_count > MAX_VIDEO_FRAME_RATE * _MAX_DURATION_SECONDS:
+        raise UnsupportedMediaError(
+            f"A video must have at most {MAX_VIDEO_FRAME_RATE} frames per second"
+        )
+
+
+def check_duration(seconds: float) -> None:
     if seconds > _MAX_DURATION_SECONDS:
         raise VideoTooLongError(
             f"A video must last at most {MAX_VIDEO_SECONDS} seconds; got {seconds:.1f}"
@@ -51,11 +58,8 @@ class VideoInput:
 
         # The headers allow a refusal before any decoding.
         _check_resolution(video.cctx.width, video.cctx.height)
-        _check_duration((container.duration or 0) / av.time_base)
-        if len(video.index_entries) > MAX_VIDEO_FRAME_RATE * _MAX_DURATION_SECONDS:
-            raise UnsupportedMediaError(
-                f"A video must have at most {MAX_VIDEO_FRAME_RATE} frames per second"
-            )
+        check_duration((container.duration or 0) / av.time_base)
+        _check_frame_count(len(video.index_entries))
         for stream in filter(None, (self.video, self.audio)):
             if any(entry.pos + entry.size > byte_count for entry in stream.index_entries):
                 raise CorruptMediaError
@@ -63,12 +67,17 @@ class VideoInput:
 
     def decode_frames(self) -> Iterator[av.VideoFrame | av.AudioFrame]:
         """Yield the frames of both tracks. Each is checked, because the headers can be wrong."""
-        start_seconds = (self._container.start_time or 0) / av.time_base
+        video_frame_count = 0
+        audio_seconds = 0.0
         try:
             for frame in self._container.decode(*filter(None, (self.video, self.audio))):
-                assert isinstance(frame, av.VideoFrame | av.AudioFrame)
-                _check_duration((frame.time or 0) - start_seconds)
-                if isinstance(frame, av.VideoFrame):
+                if isinstance(frame, av.AudioFrame):
+                    audio_seconds += frame.samples / frame.sample_rate
+                    check_duration(audio_seconds)
+                else:
+                    assert isinstance(frame, av.VideoFrame)
+                    video_frame_count += 1
+                    _check_frame_count(video_frame_count)
                     _check_resolution(frame.width, frame.height)
                 yield frame
         except av.FFmpegError:

@@ -16,7 +16,7 @@ from tossup.media.encoding import EncodedMedia, scale_to_fit
 from tossup.media.errors import CorruptMediaError
 from tossup.media.images import write_thumbnail
 from tossup.media.storage import FileName
-from tossup.media.video_input import VideoInput, open_video
+from tossup.media.video_input import VideoInput, check_duration, open_video
 from tossup.models.media import MediaKind
 
 VIDEO_MAX_SIDE = 1280
@@ -103,6 +103,8 @@ class _VideoTrack:
             # Otherwise the encoder would copy the source's frame types.
             frame.pict_type = PictureType.NONE
             self._frame_count += 1
+            # The `fps` filter fills a gap in the timestamps, however long, with copies of a frame.
+            check_duration(self.duration_seconds)
             self._output.mux(self._stream.encode(frame))
         if source_frame is None:
             self._output.mux(self._stream.encode())

@@ -1,0 +1,4 @@
+export const auraKeys = {
+  rules: () => ['aura', 'rules'],
+  ladder: (period) => ['aura', 'ladder', period],
+}

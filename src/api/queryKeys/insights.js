@@ -1,0 +1,3 @@
+export const insightKeys = {
+  detail: (dilemmaId) => ['insights', dilemmaId],
+}

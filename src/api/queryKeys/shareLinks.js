@@ -1,0 +1,3 @@
+export const shareLinkKeys = {
+  detail: (shareId) => ['shareLinks', shareId],
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native'
+
+import { radii, spacing } from '../../constants/theme'
+import { defineStyles } from '../../hooks/theme/defineStyles'
+import { formatCount } from '../../lib/formatters'
+import { Icon } from '../ui/Icon'
+import { Text } from '../ui/Text'
+
+/**
+ * @param {object} props
+ * @param {number} props.aura
+ */
+export function AuraAmount({ aura }) {
+  const styles = useStyles()
+
+  return (
+    <View style={styles.pill}>
+      <Icon name="sparkles" size={14} color="aura" />
+      <Text variant="bodyStrong" color="aura" maxFontSizeMultiplier={1.2} style={styles.amount}>
+        {formatCount(aura)}
+      </Text>
+    </View>
+  )
+}
+
+const useStyles = defineStyles((colors) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: 30,
+    paddingHorizontal: 10,
+    borderRadius: radii.pill,
+    backgroundColor: colors.auraContainer,
+  },
+  amount: { fontVariant: ['tabular-nums'] },
+}))

@@ -1,0 +1,35 @@
+import clamp from 'lodash/clamp'
+import { View } from 'react-native'
+
+import { radii } from '../../constants/theme'
+import { defineStyles } from '../../hooks/theme/defineStyles'
+import { useTheme } from '../../hooks/theme/useTheme'
+
+/**
+ * A decorative bar. The text beside it must state the value.
+ *
+ * @param {object} props
+ * @param {number} props.fraction - From 0 to 1.
+ * @param {string} [props.color] - A palette key.
+ */
+export function ProgressBar({ fraction, color = 'primary' }) {
+  const { colors } = useTheme()
+  const styles = useStyles()
+  const width = `${clamp(fraction, 0, 1) * 100}%`
+
+  return (
+    <View aria-hidden style={styles.track}>
+      <View style={[styles.fill, { width, backgroundColor: colors[color] }]} />
+    </View>
+  )
+}
+
+const useStyles = defineStyles((colors) => ({
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+  fill: { flex: 1, borderRadius: radii.pill },
+}))

@@ -1,0 +1,17 @@
+import { useRouter, useSegments } from 'expo-router'
+import { useEffect } from 'react'
+
+import { usePendingShareId } from './usePendingShareId'
+
+/** Opens the pending share link as soon as a signed-in screen is showing. */
+export function useOpenPendingShareLink() {
+  const router = useRouter()
+  const [shareId, setShareId] = usePendingShareId()
+  const isOnSignedInScreen = useSegments()[0] === '(signed-in)'
+
+  useEffect(() => {
+    if (!shareId || !isOnSignedInScreen) return
+    setShareId(null)
+    router.push(`/share-links/${encodeURIComponent(shareId)}`)
+  }, [shareId, setShareId, isOnSignedInScreen, router])
+}

@@ -1,3 +1,5 @@
+import './preview.css'
+
 import { setStringAsync } from 'expo-clipboard'
 import { randomUUID } from 'expo-crypto'
 

@@ -76,8 +76,8 @@ const useStyles = defineStyles((colors) => ({
   failed: { borderWidth: 2, borderColor: colors.error },
   removeTarget: {
     position: 'absolute',
-    top: -spacing.sm,
-    right: -spacing.sm,
+    top: -10,
+    right: -10,
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,
     alignItems: 'center',

@@ -32,7 +32,7 @@ export const VisibilityCard = memo(function VisibilityCard({ visibility, editDra
       <ListRow
         icon={ICONS[visibility]}
         title={t('visibility.title')}
-        value={t(`visibility.${visibility}.label`)}
+        value={t(`visibility.${visibility}.shortLabel`)}
         onPress={() => setIsSheetVisible(true)}
       />
       {visibility === 'unlisted' && (

@@ -3,7 +3,8 @@
 from typing import Any
 
 from pydantic_core import from_json
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, Engine, event, make_url
+from sqlalchemy.engine import ExceptionContext
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 from tossup.core.settings import Settings
@@ -12,6 +13,14 @@ from tossup.core.settings import Settings
 def parse_database_url(database_url: str) -> URL:
     """Return `database_url` with the psycopg driver selected."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+@event.listens_for(Engine, "handle_error")
+def _remove_error_detail(context: ExceptionContext) -> None:
+    """PostgreSQL's DETAIL line quotes the failing row, and users' text must not reach the log."""
+    if context.sqlalchemy_exception is not None:
+        for error in (context.original_exception, context.sqlalchemy_exception):
+            error.args = (str(error.args[0]).partition("\n")[0],)
 
 
 def _create_engine(settings: Settings, **options: Any) -> AsyncEngine:

@@ -61,6 +61,17 @@ test('a voter is offered none of the author’s tools', async () => {
   expect(screen.queryByText('Insights')).toBeNull()
 })
 
+test('Share link hands the viewer’s own link to the system', async () => {
+  const dilemma = buildDilemma()
+  const url = 'https://tossup.example/s/share-1'
+  network.on('createShareLink', { id: 'share-1', url, dilemmaId: dilemma.id })
+  const { services } = await renderDetail(dilemma)
+
+  await pressByRole('button', 'Share link')
+
+  expect(services.sharing.shareLink).toHaveBeenCalledWith(expect.objectContaining({ url }))
+})
+
 describe('live results', () => {
   test('move the bars and keep the viewer’s vote', async () => {
     const dilemma = buildVotedDilemma({ counts: [6, 4] })

@@ -1,7 +1,11 @@
 import { Stack } from 'expo-router'
 
 import { ChatEffects } from '../../components/chat/ChatEffects'
-import { MODAL_OPTIONS, STACK_OPTIONS } from '../../components/navigation/stackOptions'
+import {
+  MODAL_OPTIONS,
+  SHEET_OPTIONS,
+  STACK_OPTIONS,
+} from '../../components/navigation/stackOptions'
 
 // A deep link opens above the tabs, so that Back leads to the feed.
 export const unstable_settings = { anchor: '(tabs)' }
@@ -13,7 +17,7 @@ export default function SignedInLayout() {
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="compose" options={MODAL_OPTIONS} />
-        <Stack.Screen name="report" options={MODAL_OPTIONS} />
+        <Stack.Screen name="report" options={SHEET_OPTIONS} />
       </Stack>
     </>
   )

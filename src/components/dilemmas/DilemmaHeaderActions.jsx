@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useDilemmaMenu } from '../../hooks/dilemmas/useDilemmaMenu'
+import { useShareDilemma } from '../../hooks/sharing/useShareDilemma'
 import { useGoBack } from '../../hooks/useGoBack'
 import { IconButton } from '../ui/IconButton'
 
@@ -12,10 +13,18 @@ import { IconButton } from '../ui/IconButton'
  */
 export function DilemmaHeaderActions({ dilemma }) {
   const { t } = useTranslation('dilemmas')
+  const shareDilemma = useShareDilemma()
   const openMenu = useDilemmaMenu(dilemma, { onDeleted: useGoBack() })
 
   return (
     <>
+      {dilemma.state !== 'hidden' && (
+        <IconButton
+          icon="share-outline"
+          label={t('actions.share')}
+          onPress={() => shareDilemma(dilemma)}
+        />
+      )}
       <IconButton icon="ellipsis-horizontal" label={t('actions.more')} onPress={openMenu} />
     </>
   )

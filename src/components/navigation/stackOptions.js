@@ -6,3 +6,10 @@ export const STACK_OPTIONS = { headerShown: false }
  * a native modal would cover toasts and block the sheets that the root hosts.
  */
 export const MODAL_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false }
+
+/** A route that draws an inline Sheet over the previous screen. */
+export const SHEET_OPTIONS = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+}

@@ -15,6 +15,7 @@ const ENTER_DURATION_MS = 240
 const EXIT_DURATION_MS = 160
 // `onModalHide` fires when React has removed the modal; iOS dismisses its view controller just after.
 const NATIVE_DISMISS_DELAY_MS = 50
+const INLINE_DIALOG_PROPS = { role: 'dialog', 'aria-modal': true }
 
 /**
  * A bottom sheet that scrolls, stays above the keyboard, and waits for any other sheet to hide.
@@ -25,9 +26,18 @@ const NATIVE_DISMISS_DELAY_MS = 50
  * @param {() => void} [props.onHidden] - Called once it is safe to present something else.
  * @param {string} [props.title]
  * @param {boolean} [props.padded] - False for rows that run from edge to edge.
+ * @param {boolean} [props.isInline] - Renders in its parent, for a route that is a transparent modal.
  * @param {import('react').ReactNode} props.children
  */
-export function Sheet({ visible, onClose, onHidden, title, padded = true, children }) {
+export function Sheet({
+  visible,
+  onClose,
+  onHidden,
+  title,
+  padded = true,
+  isInline = false,
+  children,
+}) {
   const { t } = useTranslation()
   const { colors } = useTheme()
   const styles = useStyles()
@@ -45,6 +55,8 @@ export function Sheet({ visible, onClose, onHidden, title, padded = true, childr
   return (
     <Modal
       isVisible={isPresented}
+      coverScreen={!isInline}
+      {...(isInline && INLINE_DIALOG_PROPS)}
       aria-label={title ?? t('options')}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}

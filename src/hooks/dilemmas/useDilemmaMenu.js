@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { showActionMenu } from '../../components/ui/SheetHost'
+import { useShareDilemma } from '../sharing/useShareDilemma'
 import { useDeleteDilemma } from './useDeleteDilemma'
 import { useDilemmaStatus } from './useDilemmaStatus'
 import { useEndVoting } from './useEndVoting'
@@ -16,6 +17,7 @@ export function useDilemmaMenu(dilemma, { onDeleted } = {}) {
   const { t } = useTranslation('dilemmas')
   const router = useRouter()
   const { isAuthor, isOpen, isHidden } = useDilemmaStatus(dilemma)
+  const shareDilemma = useShareDilemma()
   const endVoting = useEndVoting()
   const deleteDilemma = useDeleteDilemma(onDeleted)
 
@@ -28,6 +30,11 @@ export function useDilemmaMenu(dilemma, { onDeleted } = {}) {
   return function openMenu() {
     showActionMenu({
       actions: [
+        !isHidden && {
+          label: t('actions.share'),
+          icon: 'share-outline',
+          onPress: () => shareDilemma(dilemma),
+        },
         isAuthor &&
           !isHidden && {
             label: t('actions.insights'),

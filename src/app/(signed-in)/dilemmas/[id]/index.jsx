@@ -8,7 +8,6 @@ import { DilemmaHeaderActions } from '../../../../components/dilemmas/DilemmaHea
 import { DilemmaSkeleton } from '../../../../components/dilemmas/DilemmaSkeleton'
 import { QueryState } from '../../../../components/ui/QueryState'
 import { Screen } from '../../../../components/ui/Screen'
-import { ScrollContainer } from '../../../../components/ui/ScrollContainer'
 import { useBrowseFeedAction } from '../../../../hooks/dilemmas/useBrowseFeedAction'
 import { useDilemma } from '../../../../hooks/dilemmas/useDilemma'
 import { useLiveResults } from '../../../../hooks/dilemmas/useLiveResults'
@@ -28,7 +27,6 @@ export default function DilemmaScreen() {
         <AuthorTools dilemma={dilemma} />
       </>
     )
-    if (dilemma.state === 'hidden') return <ScrollContainer>{header}</ScrollContainer>
     return <CommentThread dilemma={dilemma} header={header} focusedCommentId={commentId} />
   }
 

@@ -6,6 +6,7 @@ import {
   SHEET_OPTIONS,
   STACK_OPTIONS,
 } from '../../components/navigation/stackOptions'
+import { NotificationEffects } from '../../components/notifications/NotificationEffects'
 
 // A deep link opens above the tabs, so that Back leads to the feed.
 export const unstable_settings = { anchor: '(tabs)' }
@@ -14,6 +15,7 @@ export default function SignedInLayout() {
   return (
     <>
       <ChatEffects />
+      <NotificationEffects />
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="compose" options={MODAL_OPTIONS} />

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { spacing } from '../../constants/theme'
 import { useDilemmaStatus } from '../../hooks/dilemmas/useDilemmaStatus'
 import { useEndVoting } from '../../hooks/dilemmas/useEndVoting'
+import { PushInvitation } from '../notifications/PushInvitation'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
 import { ListRow } from '../ui/ListRow'
@@ -60,6 +61,7 @@ export function AuthorTools({ dilemma }) {
           <ListRow icon="flag-outline" title={t('outcome.edit')} onPress={openOutcomeSheet} />
         )}
       </Card>
+      {isOpen && <PushInvitation />}
       <OutcomeSheet
         dilemma={dilemma}
         visible={isOutcomeSheetVisible}

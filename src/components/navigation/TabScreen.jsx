@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native'
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { useAccount } from '../../hooks/session/useAccount'
 import { BottomInsetAppliedContext } from '../../hooks/theme/useBottomInset'
+import { AuraPill } from '../aura/AuraPill'
+import { NotificationBell } from '../notifications/NotificationBell'
 import { Avatar } from '../ui/Avatar'
 import { HeaderBar } from '../ui/HeaderBar'
 import { Pressable } from '../ui/Pressable'
@@ -36,13 +38,15 @@ function TabHeader({ title }) {
     <HeaderBar>
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" variant="title" numberOfLines={1}>
+          <Text role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
             {title}
           </Text>
         ) : (
           <Wordmark size={26} />
         )}
       </View>
+      <AuraPill />
+      <NotificationBell />
       <Pressable
         aria-label={t('navigation.profile')}
         onPress={() => router.push(account ? `/users/${account.handle}` : '/settings')}
@@ -55,7 +59,7 @@ function TabHeader({ title }) {
 }
 
 const styles = StyleSheet.create({
-  title: { flex: 1, paddingHorizontal: spacing.sm },
+  title: { flex: 1, paddingLeft: spacing.sm },
   profileButton: {
     width: MIN_TOUCH_TARGET,
     height: MIN_TOUCH_TARGET,

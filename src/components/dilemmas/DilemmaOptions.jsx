@@ -1,11 +1,23 @@
 import { useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { spacing } from '../../constants/theme'
 import { getDisplayOptions } from '../../lib/dilemmaResults'
+import { countCodePoints } from '../../lib/text'
 import { PhotoViewer } from '../media/PhotoViewer'
 import { OptionPhoto } from './OptionPhoto'
 import { OptionPill } from './OptionPill'
+
+const MIN_THREE_COLUMN_WIDTH = 360
+const MAX_THREE_COLUMN_LABEL_LENGTH = 24
+
+/** Three or five pictures leave no orphan in three columns, provided that their labels fit. */
+function getColumnCount(photoOptions, { width, fontScale }) {
+  const fitsThreeColumns =
+    width / fontScale >= MIN_THREE_COLUMN_WIDTH &&
+    photoOptions.every(({ label }) => countCodePoints(label) <= MAX_THREE_COLUMN_LABEL_LENGTH)
+  return fitsThreeColumns && [3, 5].includes(photoOptions.length) ? 3 : 2
+}
 
 /**
  * The options of one dilemma: those with pictures side by side, then the others as full-width pills.
@@ -19,9 +31,10 @@ import { OptionPill } from './OptionPill'
  */
 export function DilemmaOptions({ dilemma, onVote, pendingOptionId, compact }) {
   const [viewedIndex, setViewedIndex] = useState(null)
+  const windowDimensions = useWindowDimensions()
   const options = getDisplayOptions(dilemma)
   const photoOptions = options.filter((option) => option.photo)
-  const columnCount = !compact && [3, 5].includes(photoOptions.length) ? 3 : 2
+  const columnCount = compact ? 2 : getColumnCount(photoOptions, windowDimensions)
 
   const renderPill = (option) => (
     <OptionPill

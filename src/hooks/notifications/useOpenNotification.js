@@ -13,7 +13,7 @@ export function useOpenNotification() {
   return useCallback(
     (notification) => {
       const account = queryClient.getQueryData(accountKeys.detail())
-      router.push(getNotificationHref(notification, account?.handle))
+      router.push(getNotificationHref(notification ?? {}, account?.handle))
     },
     [queryClient, router],
   )

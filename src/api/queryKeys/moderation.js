@@ -1,0 +1,5 @@
+export const moderationKeys = {
+  queue: () => ['moderation', 'queue'],
+  queueCount: () => ['moderation', 'queueCount'],
+  log: () => ['moderation', 'log'],
+}

@@ -1,0 +1,5 @@
+export const safetyKeys = {
+  accountStatus: () => ['safety', 'accountStatus'],
+  otherSessions: () => ['safety', 'otherSessions'],
+  supportContact: () => ['safety', 'supportContact'],
+}

@@ -1,0 +1,50 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+
+import { spacing } from '../../constants/theme'
+import { Button } from '../ui/Button'
+import { EmptyState } from '../ui/EmptyState'
+import { ListRow } from '../ui/ListRow'
+
+/**
+ * @param {object} props
+ * @param {string} [props.handle] - The author's handle. Without it there is no offer to block.
+ * @param {() => void} props.onBlock
+ * @param {() => void} props.onDone
+ */
+export function ReportConfirmation({ handle, onBlock, onDone }) {
+  const { t } = useTranslation('reports')
+  const title = t('sent.title')
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title)
+  }, [title])
+
+  return (
+    <>
+      <EmptyState
+        compact
+        icon="shield-checkmark-outline"
+        title={title}
+        message={t('sent.message')}
+      />
+      {Boolean(handle) && (
+        <ListRow
+          destructive
+          icon="ban-outline"
+          title={t('sent.block', { handle })}
+          subtitle={t('sent.blockDescription')}
+          onPress={onBlock}
+        />
+      )}
+      <View style={styles.footer}>
+        <Button label={t('common:done')} onPress={onDone} />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+})

@@ -3,6 +3,7 @@
 from collections.abc import Awaitable, Callable
 
 from dev.seed.aura_history import seed_aura_history
+from dev.seed.chat import seed_chats
 from dev.seed.dilemmas import replenish_open_dilemmas, seed_dilemmas
 from dev.seed.follows import seed_follows
 from dev.seed.media import seed_avatars
@@ -21,6 +22,7 @@ EMPTY_DATABASE_STEPS: list[SeedStep] = [
     seed_follows,
     seed_avatars,
     seed_dilemmas,
+    seed_chats,
     seed_reports,
 ]
 EVERY_START_STEPS: list[SeedStep] = [replenish_open_dilemmas]

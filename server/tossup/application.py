@@ -29,8 +29,9 @@ class _Application(FastAPI):
 @asynccontextmanager
 async def _manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     runtime: Runtime = app.state.runtime
-    # With Redis, Celery runs the jobs.
-    jobs = () if runtime.settings.redis_url else MINUTE_JOBS
+    dispatcher: SocketDispatcher = app.state.socket_dispatcher
+    # With Redis, Celery runs the minute jobs.
+    jobs = (dispatcher.close_revoked_sockets,) if runtime.settings.redis_url else MINUTE_JOBS
     job_tasks = [asyncio.create_task(run_job_periodically(runtime, job)) for job in jobs]
     yield
     for task in job_tasks:
@@ -59,6 +60,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=max_bytes_by_path)
     add_error_handlers(app)
 
-    SocketDispatcher(runtime, FEATURES).register_handlers()
+    app.state.socket_dispatcher = SocketDispatcher(runtime, FEATURES)
+    app.state.socket_dispatcher.register_handlers()
     app.mount("/socket.io", socketio.ASGIApp(runtime.sockets.server))
     return app

@@ -2,10 +2,12 @@ from datetime import timedelta
 
 import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
+from sqlalchemy import delete
 
 from tests.support.accounts import sign_in
 from tests.support.api_user import assert_error
 from tests.support.sockets import RecordingSocket, wait_until
+from tossup.models.sessions import AuthSession
 from tossup.models.users import UserStatus
 
 
@@ -108,3 +110,17 @@ async def test_unknown_event_gets_an_error_acknowledgement(create_user, connect_
     acknowledgement = await socket.request("message:edit", {})
 
     assert acknowledgement["error"]["code"] == "not_found"
+
+
+async def test_sweep_closes_only_sockets_without_a_session(
+    app, create_user, connect_socket, context
+):
+    revoked_user = await create_user()
+    revoked_socket = await connect_socket(revoked_user)
+    valid_socket = await connect_socket(await create_user())
+    await context.execute(delete(AuthSession).where(AuthSession.user_id == revoked_user.uuid))
+
+    await app.state.socket_dispatcher.close_revoked_sockets(context)
+
+    await wait_until(lambda: not revoked_socket.connected)
+    assert await valid_socket.request("presence:ping") == {"data": None}

@@ -6,9 +6,10 @@ from typing import Any
 
 import socketio
 from pydantic import ValidationError
-from sqlalchemy import func, update
+from sqlalchemy import any_, bindparam, func, select, update
 from sqlmodel import col
 
+from tossup.access.predicates import is_user_active
 from tossup.auth.sessions import load_viewer
 from tossup.auth.tokens import decode_token
 from tossup.core.context import Context
@@ -17,7 +18,18 @@ from tossup.core.errors import NotFoundError, UnauthenticatedError, convert_pyda
 from tossup.core.feature import ClientEvent, Feature, SocketClient
 from tossup.core.runtime import Runtime, run_side_effect
 from tossup.core.socket import get_user_room
+from tossup.models.base import UUID_ARRAY
 from tossup.models.sessions import AuthSession
+from tossup.models.users import User
+
+_SELECT_ACTIVE_SESSION_IDS = (
+    select(col(AuthSession.id))
+    .join(User)
+    .where(
+        col(AuthSession.id) == any_(bindparam("session_ids", type_=UUID_ARRAY)),
+        is_user_active(User),
+    )
+)
 
 
 class SocketDispatcher:
@@ -34,6 +46,16 @@ class SocketDispatcher:
         for feature in self._features:
             for event in feature.client_events:
                 server.on(event.name, partial(self._handle_event, event))
+
+    async def close_revoked_sockets(self, context: Context) -> None:
+        """Close this process's sockets whose revocation was lost in a Redis outage."""
+        clients = list(self._clients.values())
+        session_ids = [client.session_id for client in clients]
+        result = await context.execute(_SELECT_ACTIVE_SESSION_IDS, {"session_ids": session_ids})
+        active_session_ids = set(result.scalars())
+        await self._runtime.sockets.disconnect(
+            client.socket_id for client in clients if client.session_id not in active_session_ids
+        )
 
     async def _handle_connect(self, socket_id: str, _environ: Any, auth: Any = None) -> None:
         context = Context(self._runtime)

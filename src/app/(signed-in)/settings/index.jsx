@@ -1,0 +1,82 @@
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { PresenceSwitch } from '../../../components/chat/PresenceSwitch'
+import { SupportRow } from '../../../components/settings/SupportRow'
+import { Avatar } from '../../../components/ui/Avatar'
+import { Card } from '../../../components/ui/Card'
+import { ListRow } from '../../../components/ui/ListRow'
+import { Screen } from '../../../components/ui/Screen'
+import { ScrollContainer } from '../../../components/ui/ScrollContainer'
+import { useAccount } from '../../../hooks/session/useAccount'
+import { useSignOut } from '../../../hooks/session/useSignOut'
+import { usePreference } from '../../../hooks/usePreference'
+
+export default function SettingsScreen() {
+  const { t } = useTranslation('settings')
+  const router = useRouter()
+  const { data: account } = useAccount()
+  const [appearance] = usePreference('appearance')
+  const [language] = usePreference('language')
+  const { requestSignOut, isSigningOut } = useSignOut()
+
+  return (
+    <Screen title={t('title')}>
+      <ScrollContainer>
+        <Card padded={false}>
+          <ListRow
+            leading={<Avatar user={account} size={48} />}
+            title={t('account.title')}
+            subtitle={t('account.summary')}
+            onPress={() => router.push('/settings/account')}
+          />
+        </Card>
+        <Card padded={false} title={t('sections.privacy')}>
+          <PresenceSwitch />
+          <ListRow
+            icon="ban-outline"
+            title={t('blocked.title')}
+            onPress={() => router.push('/settings/blocked')}
+          />
+        </Card>
+        <Card padded={false} title={t('sections.preferences')}>
+          <ListRow
+            icon="notifications-outline"
+            title={t('notifications')}
+            onPress={() => router.push('/settings/notifications')}
+          />
+          <ListRow
+            icon="contrast-outline"
+            title={t('appearance.title')}
+            value={t(`appearance.${appearance}`)}
+            onPress={() => router.push('/settings/appearance')}
+          />
+          <ListRow
+            icon="language-outline"
+            title={t('language.title')}
+            value={t(`language.${language}`)}
+            onPress={() => router.push('/settings/language')}
+          />
+        </Card>
+        <Card padded={false} title={t('sections.help')}>
+          <ListRow
+            icon="heart-outline"
+            title={t('guidelines')}
+            onPress={() => router.push('/guidelines')}
+          />
+          {account && <SupportRow email={account.supportEmail} />}
+        </Card>
+        <Card padded={false}>
+          <ListRow
+            destructive
+            icon="log-out-outline"
+            title={t('signOut')}
+            showChevron={false}
+            disabled={isSigningOut}
+            onPress={requestSignOut}
+          />
+        </Card>
+      </ScrollContainer>
+    </Screen>
+  )
+}

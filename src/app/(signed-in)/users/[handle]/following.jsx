@@ -1,0 +1,5 @@
+import { FollowListScreen } from '../../../../components/users/FollowListScreen'
+
+export default function FollowingScreen() {
+  return <FollowListScreen direction="following" />
+}

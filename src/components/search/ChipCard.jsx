@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
+import { useOpenSearchResult } from '../../hooks/search/useOpenSearchResult'
+import { Card } from '../ui/Card'
+import { Chip } from '../ui/Chip'
+import { Text } from '../ui/Text'
+
+/**
+ * A card whose children wrap like words.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {import('react').ReactNode} [props.action] - Beside the title.
+ * @param {import('react').ReactNode} props.children
+ */
+export function ChipCard({ title, action, children }) {
+  return (
+    <Card padded={false}>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="subheading" style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+      <View style={styles.chips}>{children}</View>
+    </Card>
+  )
+}
+
+/**
+ * A card of tags that open their dilemmas. It is absent without tags.
+ *
+ * @param {object} props
+ * @param {string} props.title
+ * @param {{ tag: string, dilemmaCount: number }[]} props.tags
+ */
+export function TagCard({ title, tags }) {
+  const { t } = useTranslation('search')
+  const openSearchResult = useOpenSearchResult()
+  if (tags.length === 0) return null
+
+  return (
+    <ChipCard title={title}>
+      {tags.map(({ tag, dilemmaCount }) => (
+        <Chip
+          key={tag}
+          tone="primary"
+          label={`#${tag}`}
+          accessibilityLabel={t('tagLabel', { tag, count: dilemmaCount })}
+          onPress={() => openSearchResult(`#${tag}`)}
+        />
+      ))}
+    </ChipCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: MIN_TOUCH_TARGET,
+    marginTop: spacing.xs,
+    paddingLeft: spacing.lg,
+  },
+  title: { flex: 1 },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+  },
+})

@@ -1,0 +1,33 @@
+import { searchKeys } from '../../api/queryKeys/search'
+import { userKeys } from '../../api/queryKeys/users'
+import { useApiQuery } from '../api/useApiQuery'
+import { usePagedQuery } from '../api/usePagedQuery'
+
+// Each pause in typing makes a query, which must not crowd the feed out of the offline cache.
+const SHORT_LIVED = { gcTime: 60_000, meta: { persist: false } }
+
+export function useUserSearch(query) {
+  return usePagedQuery({
+    ...SHORT_LIVED,
+    queryKey: userKeys.search(query),
+    request: (api, cursor) => api.searchUsers({ query, cursor }),
+  })
+}
+
+export function useTaggedDilemmas(tag) {
+  return usePagedQuery({
+    ...SHORT_LIVED,
+    queryKey: searchKeys.byTag(tag),
+    request: (api, cursor) => api.searchDilemmas({ tag, cursor }),
+  })
+}
+
+/** The most used tags that start with `prefix`. */
+export function usePopularTags(prefix) {
+  return useApiQuery({
+    ...(prefix && SHORT_LIVED),
+    queryKey: searchKeys.popularTags(prefix),
+    request: (api) => api.listPopularTags({ prefix }),
+    select: ({ items }) => items,
+  })
+}

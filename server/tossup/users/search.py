@@ -13,6 +13,7 @@ from sqlalchemy import (
     and_,
     bindparam,
     case,
+    func,
     literal_column,
     or_,
     select,
@@ -37,7 +38,7 @@ _ROW_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer)
 _TermIndex = Annotated[int, Field(ge=0, lt=len(_TERMS))]
 _Term = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 _CURSOR = CursorCodec[tuple[int, str, UUID]](TypeAdapter(tuple[_TermIndex, _Term, UUID]))
-_FIRST_PAGE_KEY = (0, "", UUID(int=0))
+_FIRST_PAGE_KEY = (-1, "", UUID(int=0))
 
 
 def _has_prefix(term: ColumnElement[str]) -> ColumnElement[bool]:
@@ -45,8 +46,12 @@ def _has_prefix(term: ColumnElement[str]) -> ColumnElement[bool]:
     return and_(term >= _PREFIX, term < _PREFIX_UPPER_BOUND)
 
 
-MATCHES_QUERY = or_(*map(_has_prefix, _TERMS))
-"""The user matches the statement's `query` parameter. Every user matches an empty one."""
+MATCHES_QUERY = or_(*(func.starts_with(term, _PREFIX) for term in _TERMS)).is_(True)
+"""The user matches the statement's `query` parameter. Every user matches an empty one.
+
+This filters a short list of users. `IS TRUE` keeps the planner from starting at the search
+indexes, where a short prefix matches a large share of all users.
+"""
 
 
 def _select_matches(term_index: int) -> AnySelect:
@@ -55,7 +60,7 @@ def _select_matches(term_index: int) -> AnySelect:
     index_column = literal_column(str(term_index), Integer)
     cursor_index = bindparam("cursor_index", type_=Integer)
     cursor_term = case(
-        (cursor_index == index_column, bindparam("cursor_term", type_=String)), else_=""
+        (cursor_index == index_column, bindparam("cursor_term", type_=String)), else_=_PREFIX
     )
     return (
         select(*LIST_ITEM_COLUMNS, index_column.label("term_index"), term.label("term"))

@@ -6,6 +6,7 @@ import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { useOpenDirectChat } from '../../hooks/chat/useOpenDirectChat'
 import { useFollowUser } from '../../hooks/users/useFollowUser'
 import { formatCount } from '../../lib/formatters'
+import { RankProgress } from '../aura/RankProgress'
 import { Avatar } from '../ui/Avatar'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -56,6 +57,7 @@ export function ProfileCard({ profile, isOwn }) {
           onPress={() => router.push(`/users/${profile.handle}/following`)}
         />
       </View>
+      <RankProgress aura={profile.aura} rank={profile.rank} />
       <View style={styles.actions}>{isOwn ? <OwnActions /> : <VisitorActions profile={profile} />}</View>
     </Card>
   )

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
+import { AccountSecuritySection } from '../../../components/accounts/AccountSecuritySection'
 import { Card } from '../../../components/ui/Card'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Notice } from '../../../components/ui/Notice'
@@ -38,6 +39,7 @@ export default function AccountScreen() {
               />
             </Card>
             <Notice icon="lock-closed-outline" text={t('account.privacyNote')} />
+<AccountSecuritySection />
           </ScrollContainer>
         )}
       </QueryState>

@@ -2,7 +2,8 @@ import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { PresenceSwitch } from '../../../components/chat/PresenceSwitch'
-import { SupportRow } from '../../../components/settings/SupportRow'
+import { ModerationQueueRow } from '../../../components/moderation/ModerationQueueRow'
+import { SupportRow } from '../../../components/accounts/SupportRow'
 import { Avatar } from '../../../components/ui/Avatar'
 import { Card } from '../../../components/ui/Card'
 import { ListRow } from '../../../components/ui/ListRow'
@@ -31,6 +32,7 @@ export default function SettingsScreen() {
             onPress={() => router.push('/settings/account')}
           />
         </Card>
+        <ModerationQueueRow />
         <Card padded={false} title={t('sections.privacy')}>
           <PresenceSwitch />
           <ListRow

@@ -4,6 +4,7 @@ from collections.abc import Awaitable, Callable
 
 from dev.seed.aura_history import seed_aura_history
 from dev.seed.chat import seed_chats
+from dev.seed.comments import seed_comments
 from dev.seed.dilemmas import replenish_open_dilemmas, seed_dilemmas
 from dev.seed.follows import seed_follows
 from dev.seed.media import seed_avatars
@@ -22,6 +23,7 @@ EMPTY_DATABASE_STEPS: list[SeedStep] = [
     seed_follows,
     seed_avatars,
     seed_dilemmas,
+    seed_comments,
     seed_chats,
     seed_reports,
 ]

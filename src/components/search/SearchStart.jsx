@@ -32,7 +32,12 @@ export function SearchStart() {
     if (!tags.data) return <ErrorState compact error={tags.error} onRetry={refresh} />
     if (tags.data.length > 0) return <TagCard title={t('popularTags')} tags={tags.data} />
     return (
-      <EmptyState compact icon="search-outline" title={t('start.title')} message={t('start.message')} />
+      <EmptyState
+        compact
+        icon="search-outline"
+        title={t('start.title')}
+        message={t('start.message')}
+      />
     )
   }
 
@@ -65,7 +70,12 @@ function RecentSearches() {
       }
     >
       {searches.map((search) => (
-        <Chip key={search} icon="time-outline" label={search} onPress={() => openSearchResult(search)} />
+        <Chip
+          key={search}
+          icon="time-outline"
+          label={search}
+          onPress={() => openSearchResult(search)}
+        />
       ))}
     </ChipCard>
   )

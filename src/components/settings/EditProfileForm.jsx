@@ -51,7 +51,12 @@ export function EditProfileForm({ account }) {
       footer={
         <>
           <FormError message={errorMessage} />
-          <Button label={t('common:save')} disabled={!isDirty} loading={isSubmitting} onPress={submit} />
+          <Button
+            label={t('common:save')}
+            disabled={!isDirty}
+            loading={isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >

@@ -58,7 +58,9 @@ export function ProfileCard({ profile, isOwn }) {
         />
       </View>
       <RankProgress aura={profile.aura} rank={profile.rank} />
-      <View style={styles.actions}>{isOwn ? <OwnActions /> : <VisitorActions profile={profile} />}</View>
+      <View style={styles.actions}>
+        {isOwn ? <OwnActions /> : <VisitorActions profile={profile} />}
+      </View>
     </Card>
   )
 }
@@ -68,7 +70,11 @@ function Statistic({ count, label, onPress }) {
   const roleProps = onPress ? { role: 'link', onPress } : { role: 'img', accessible: true }
 
   return (
-    <Container aria-label={`${formatCount(count)} ${label}`} style={styles.statistic} {...roleProps}>
+    <Container
+      aria-label={`${formatCount(count)} ${label}`}
+      style={styles.statistic}
+      {...roleProps}
+    >
       <Text variant="heading" style={styles.count}>
         {formatCount(count)}
       </Text>

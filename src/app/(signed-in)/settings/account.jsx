@@ -39,7 +39,7 @@ export default function AccountScreen() {
               />
             </Card>
             <Notice icon="lock-closed-outline" text={t('account.privacyNote')} />
-<AccountSecuritySection />
+            <AccountSecuritySection />
           </ScrollContainer>
         )}
       </QueryState>

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto'
+
+import { setOffline } from '../support/network'
+import { defineScreenshots } from '../support/screenshots'
+
+const ALL_STATES = ['default', 'small', 'loading', 'error', 'offline']
+const ONE_STATE = ['default']
+const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff I'
+
+const search = (text) => async (page) => {
+  await page.getByRole('searchbox').fill(text)
+  await page.getByText('Popular tags').waitFor({ state: 'hidden' })
+}
+
+async function setUpDiscussion(backend) {
+  const user = await backend.signInTestAccount()
+  const { data } = await user.api.listUserDilemmas({ handle: user.handle })
+  const { id } = data.items.find(({ text }) => text.startsWith('Cut it short'))
+  const [thread] = (await user.api.listComments({ id })).data.items
+  return { user, path: `/dilemmas/${id}?commentId=${thread.replies[1].id}` }
+}
+
+async function setUpNewDilemma(backend) {
+  const user = await backend.createUser({ displayName: LONGEST_NAME })
+  const { id } = await backend.createDilemma(user)
+  return { user, id, path: `/dilemmas/${id}` }
+}
+
+async function sendComment(page, text) {
+  await page.getByRole('textbox').fill(text)
+  await page.getByRole('button', { name: 'Send comment' }).click()
+}
+
+defineScreenshots('comments', { setUp: setUpDiscussion })
+defineScreenshots('comments-empty', {
+  setUp: setUpNewDilemma,
+  states: ['default', 'loading', 'error'],
+  requests: /\/comments$/,
+})
+defineScreenshots('comments-reply', {
+  setUp: setUpDiscussion,
+  async interact(page) {
+    await page.getByRole('button', { name: 'Reply to June' }).click()
+    await page.keyboard.type('ask @')
+    await page
+      .getByRole('button', { name: /^Mention/ })
+      .first()
+      .waitFor()
+  },
+})
+defineScreenshots('comments-queued', {
+  states: ONE_STATE,
+  async setUp(backend) {
+    const { user, id, path } = await setUpNewDilemma(backend)
+    const postComment = async (text, parentId) =>
+      (await user.api.createComment({ id }, { text, parentId, idempotencyKey: randomUUID() })).data
+    const parent = await postComment('Never mind')
+    await postComment('It’s decaf, if that helps', parent.id)
+    await user.api.deleteComment({ id: parent.id })
+    return { user, path }
+  },
+  async interact(page) {
+    await sendComment(page, '@nina @theo @june @omar @ines @kofi @sana @leo @zoe @wen @tess help!')
+    await page.getByText('Not sent').waitFor()
+    await setOffline(page, true)
+    await sendComment(page, 'Leaning towards tea')
+  },
+})
+
+defineScreenshots('profile', { path: '/users/theo', states: ALL_STATES })
+defineScreenshots('profile-own', { path: '/users/nina' })
+defineScreenshots('profile-longest', {
+  appOptions: { locale: 'es-ES' },
+  states: ['small'],
+  async setUp(backend) {
+    const user = await backend.createUser({ displayName: LONGEST_NAME })
+    await user.api.updateAccount(null, { bio: 'Undecided about most things. '.repeat(5) })
+    return { user, path: `/users/${user.handle}` }
+  },
+})
+defineScreenshots('profile-missing', { path: '/users/nobody', states: ONE_STATE })
+defineScreenshots('followers', { path: '/users/theo/followers' })
+
+defineScreenshots('search', { path: '/search', states: ALL_STATES })
+defineScreenshots('search-mixed', { path: '/search', interact: search('m'), states: ONE_STATE })
+defineScreenshots('search-tag', { path: '/search', interact: search('#travel'), states: ONE_STATE })
+defineScreenshots('search-empty', { path: '/search', interact: search('xyz'), states: ONE_STATE })
+defineScreenshots('tag-empty', { path: '/tags/knots', states: ONE_STATE })
+
+defineScreenshots('settings', { path: '/settings' })
+defineScreenshots('settings-account', { path: '/settings/account', states: ONE_STATE })
+defineScreenshots('settings-edit-profile', { path: '/settings/edit-profile' })
+defineScreenshots('settings-appearance', { path: '/settings/appearance', states: ONE_STATE })
+defineScreenshots('settings-blocked', {
+  path: '/settings/blocked',
+  states: ONE_STATE,
+  async setUp(backend) {
+    const user = await backend.createUser()
+    for (const handle of ['ben_o', 'ines']) await user.api.blockUser({ handle })
+    return { user }
+  },
+})

@@ -7,6 +7,7 @@ import {
   STACK_OPTIONS,
 } from '../../components/navigation/stackOptions'
 import { NotificationEffects } from '../../components/notifications/NotificationEffects'
+import { LocaleEffects } from '../../components/settings/LocaleEffects'
 
 // A deep link opens above the tabs, so that Back leads to the feed.
 export const unstable_settings = { anchor: '(tabs)' }
@@ -15,6 +16,7 @@ export default function SignedInLayout() {
   return (
     <>
       <ChatEffects />
+      <LocaleEffects />
       <NotificationEffects />
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" />

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
@@ -6,7 +6,7 @@ import { PhotoPager } from '../../../src/components/media/PhotoPager'
 import { buildMedia } from '../../support/factories/media'
 import { renderScreen } from '../../support/render'
 import { SERVER_URL } from '../../support/services'
-import { advanceTime } from '../../support/time'
+import { flushUpdates } from '../../support/time'
 
 const PHOTOS = Array.from({ length: 4 }, () => buildMedia())
 
@@ -19,13 +19,13 @@ async function openViewer(position) {
   await press(`Open photo ${position} of 4`)
 }
 
-async function fireGesture(testId, event) {
-  act(() => fireGestureHandler(getByGestureTestId(testId), [event, event, event, event]))
-  await advanceTime(300)
-}
+const fireGesture = (testId, event, startEvent = event) =>
+  fireGestureHandler(getByGestureTestId(testId), [startEvent, startEvent, event, event])
 
-const drag = (translationX, translationY) =>
+async function drag(translationX, translationY) {
   fireGesture('viewer-pan', { translationX, translationY, velocityX: 0, velocityY: 0 })
+  await flushUpdates()
+}
 
 test('loads only the thumbnails of the current page and its neighbours', async () => {
   await renderScreen(<PhotoPager photos={PHOTOS} />)
@@ -78,7 +78,7 @@ test.each([
 test('after a pinch, a swipe moves the photo instead of dismissing it', async () => {
   await openViewer(2)
 
-  await fireGesture('viewer-pinch', { scale: 2, focalX: 100, focalY: 100 })
+  fireGesture('viewer-pinch', { scale: 2 }, { scale: 1 })
   await drag(0, 300)
 
   expect(getViewedLabel()).toBe('Photo 2 of 4')

@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native'
-
 import { radii } from '../../constants/theme'
+import { defineStyles } from '../../hooks/theme/defineStyles'
 import { useServices } from '../../hooks/useServices'
 import { MediaImage } from '../media/MediaImage'
 
@@ -11,6 +10,7 @@ import { MediaImage } from '../media/MediaImage'
  */
 export function DraftPhoto({ mediaKey, style }) {
   const { localFiles } = useServices()
+  const styles = useStyles()
   return (
     <MediaImage
       media={{ url: localFiles.getUri(mediaKey) }}
@@ -20,6 +20,6 @@ export function DraftPhoto({ mediaKey, style }) {
   )
 }
 
-const styles = StyleSheet.create({
-  photo: { flex: 1, borderRadius: radii.picture },
-})
+const useStyles = defineStyles((colors) => ({
+  photo: { flex: 1, borderRadius: radii.picture, backgroundColor: colors.surfaceVariant },
+}))

@@ -47,7 +47,8 @@ def prepare_database(database_url: str) -> None:
     name = str(make_url(database_url).database)
     with _connect_to_server(database_url) as connection:
         if connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount == 0:
-            connection.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
+            statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
+            connection.execute(statement.format(sql.Identifier(name)))
     command.upgrade(create_alembic_config(database_url), "head")
 
 
@@ -56,16 +57,10 @@ def create_throwaway_database() -> Iterator[str]:
     """Yield the URL of a new, migrated database on DATABASE_URL's server, then drop it."""
     name = f"tossup_test_{uuid4().hex[:12]}"
     database_url = _replace_database_name(get_database_url(), name)
-    with _connect_to_server(database_url) as connection:
-        try:
-            prepare_database(database_url)
-            connection.execute(
-                sql.SQL("ALTER DATABASE {} SET synchronous_commit = off").format(
-                    sql.Identifier(name)
-                )
-            )
-            yield database_url
-        finally:
-            connection.execute(
-                sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name))
-            )
+    prepare_database(database_url)
+    try:
+        yield database_url
+    finally:
+        with _connect_to_server(database_url) as connection:
+            statement = sql.SQL("DROP DATABASE {} WITH (FORCE)")
+            connection.execute(statement.format(sql.Identifier(name)))

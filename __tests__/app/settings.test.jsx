@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { pressSheetButton } from '../support/confirmation'
 import { setOnline } from '../support/device'
 import { buildAccount, buildUserSummary } from '../support/factories/users'
 import { finishAnimations, pressByRole } from '../support/interactions'
@@ -44,7 +45,7 @@ test('unblocking asks first, then removes the row', async () => {
 
   await pressByRole('button', 'Unblock @mara_k')
   expect(network.requests('unblockUser')).toEqual([])
-  await pressByRole('button', 'Unblock')
+  await pressSheetButton('Unblock')
 
   expect(screen.getByText('You haven’t blocked anyone')).toBeOnTheScreen()
 })
@@ -54,7 +55,7 @@ test('Sign out returns to Welcome', async () => {
   await renderSettings()
 
   await pressByRole('button', 'Sign out')
-  await pressByRole('button', 'Sign out')
+  await pressSheetButton('Sign out')
 
   expect(screen).toHavePathname('/welcome')
 })

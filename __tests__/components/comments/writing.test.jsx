@@ -8,6 +8,7 @@ import {
   renderComments,
   typeComment,
 } from '../../support/comments'
+import { pressSheetButton } from '../../support/confirmation'
 import { setOnline } from '../../support/device'
 import { buildUserSummary } from '../../support/factories/users'
 import { finishAnimations, pressByRole } from '../../support/interactions'
@@ -77,7 +78,7 @@ describe('a rejected comment', () => {
 
   test('is discarded after a confirmation', async () => {
     await pressByRole('button', 'Discard')
-    await pressByRole('button', 'Discard')
+    await pressSheetButton('Discard')
 
     expect(screen.queryByText('Lisbon')).toBeNull()
   })

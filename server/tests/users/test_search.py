@@ -42,6 +42,12 @@ async def test_wildcards_are_plain_characters(create_user, query, expected_handl
     assert await search_handles(viewer, query) == expected_handles
 
 
+async def test_non_latin_name_is_found_in_any_letter_case(create_user):
+    viewer = await create_user("ivan", display_name="Иван")
+
+    assert await search_handles(viewer, "иВА") == ["ivan"]
+
+
 async def test_exact_handle_comes_first_and_names_come_last(create_user):
     viewer = await create_user("aaa", display_name="Zed Sam")
     await create_user("bbb", display_name="Samira")

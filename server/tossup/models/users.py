@@ -72,8 +72,9 @@ def _remove_matches(value: Any, pattern: str) -> ColumnElement[str]:
 
 def build_search_term(value: Any) -> ColumnElement[str]:
     """Convert `value` to lower case without accents. Terms compare by code point."""
-    # The result inherits the collation. Alembic does not reflect one on the outermost expression.
-    lower_case_value = func.lower(value, type_=String).collate("C")
+    # ICU knows the letter case of every script, whatever the database's locale. The result
+    # inherits "C" from here, because Alembic does not reflect a collation on the outermost call.
+    lower_case_value = func.lower(value.collate("und-x-icu"), type_=String).collate("C")
     decomposed_value = func.normalize(lower_case_value, literal_column("NFKD"))
     return _remove_matches(decomposed_value, r"[\u0300-\u036f]")
 

@@ -45,7 +45,7 @@ export function CommentHeading({ name, children }) {
       <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      {children}
+      <View style={styles.heading}>{children}</View>
     </View>
   )
 }
@@ -62,11 +62,11 @@ export function CommentActions({ children }) {
  * @param {string} props.label
  * @param {string} [props.color] - A palette key.
  */
-export function CommentAction({ label, color = 'textSecondary', ...pressableProps }) {
+export function CommentAction({ label, color = 'textSecondary', style, ...pressableProps }) {
   const styles = useStyles()
 
   return (
-    <Pressable style={styles.action} {...pressableProps}>
+    <Pressable style={[styles.action, style]} {...pressableProps}>
       <Text variant="captionStrong" color={color}>
         {label}
       </Text>

@@ -78,7 +78,7 @@ function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
           items={items}
           renderItem={renderRow}
           getItemType={getRowType}
-          keyboardDismissMode="on-drag"
+          keyboardDismissMode="interactive"
           header={header}
           skeleton={<RowSkeleton rowCount={3} />}
           empty={

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 
+import { spacing } from '../../constants/theme'
 import { useMoreReplies } from '../../hooks/comments/useMoreReplies'
 import { Icon } from '../ui/Icon'
 import { Spinner } from '../ui/Spinner'
-import { CommentAction, CommentActions, CommentLayout } from './CommentLayout'
+import { CommentAction, CommentLayout } from './CommentLayout'
 
 /**
  * @param {object} props
@@ -22,14 +24,17 @@ export function MoreRepliesRow({ row }) {
         isLoading ? <Spinner /> : <Icon name="return-down-forward" size={18} color="primary" />
       }
     >
-      <CommentActions>
-        <CommentAction
-          color="primary"
-          label={t('moreReplies', { count: row.remainingCount })}
-          disabled={isLoading}
-          onPress={() => mutate(row)}
-        />
-      </CommentActions>
+      <CommentAction
+        color="primary"
+        label={t('moreReplies', { count: row.remainingCount })}
+        disabled={isLoading}
+        onPress={() => mutate(row)}
+        style={styles.action}
+      />
     </CommentLayout>
   )
 }
+
+const styles = StyleSheet.create({
+  action: { marginTop: -spacing.xs },
+})

@@ -32,13 +32,13 @@ export function ProfileCard({ profile, isOwn }) {
       <View style={styles.identity}>
         <Avatar user={profile} size={AVATAR_SIZE} />
         <View style={styles.nameRow}>
-          <Text role="heading" variant="title" align="center" style={styles.name}>
+          <Text role="heading" variant="title" align="center" style={styles.text}>
             {profile.displayName}
           </Text>
           <RankBadge rank={profile.rank} />
         </View>
         {profile.bio !== '' && (
-          <Text color="textSecondary" align="center">
+          <Text color="textSecondary" align="center" style={styles.text}>
             {profile.bio}
           </Text>
         )}
@@ -119,6 +119,7 @@ function VisitorActions({ profile }) {
     <>
       <Button
         variant={profile.isFollowing ? 'tonal' : 'primary'}
+        icon={profile.isFollowing ? 'checkmark' : undefined}
         label={t(`follow.${state}`)}
         accessibilityLabel={t(`follow.${state}Label`, { name: profile.displayName })}
         onPress={() => toggleFollow(profile)}
@@ -165,7 +166,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     maxWidth: '100%',
   },
-  name: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
   statistics: { flexDirection: 'row' },
   statistic: { flex: 1, alignItems: 'center', justifyContent: 'center', minHeight: 52 },
   count: { fontSize: 20 },

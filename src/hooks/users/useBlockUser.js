@@ -8,8 +8,8 @@ import { useApiMutation } from '../api/useApiMutation'
 import { useRecentSearches } from '../search/useRecentSearches'
 
 /**
- * `requestBlock({ handle })` asks for confirmation, blocks the user and removes them from every
- * cached screen.
+ * `blockUser({ handle })` blocks the user and removes them from every cached screen.
+ * `requestBlock({ handle })` asks for confirmation first.
  *
  * @param {{ onBlocked?: () => void }} [options] - `onBlocked` runs before the cache changes.
  */
@@ -36,5 +36,5 @@ export function useBlockUser({ onBlocked } = {}) {
     if (isConfirmed) mutate(handle)
   }
 
-  return { requestBlock, isBlocking: isPending }
+  return { blockUser: ({ handle }) => mutate(handle), requestBlock, isBlocking: isPending }
 }

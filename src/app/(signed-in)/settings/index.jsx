@@ -9,6 +9,7 @@ import { Card } from '../../../components/ui/Card'
 import { ListRow } from '../../../components/ui/ListRow'
 import { Screen } from '../../../components/ui/Screen'
 import { ScrollContainer } from '../../../components/ui/ScrollContainer'
+import { SectionHeader } from '../../../components/ui/SectionHeader'
 import { useAccount } from '../../../hooks/session/useAccount'
 import { useSignOut } from '../../../hooks/session/useSignOut'
 import { usePreference } from '../../../hooks/usePreference'
@@ -33,7 +34,8 @@ export default function SettingsScreen() {
           />
         </Card>
         <ModerationQueueRow />
-        <Card padded={false} title={t('sections.privacy')}>
+        <SectionHeader title={t('sections.privacy')} />
+        <Card padded={false}>
           <PresenceSwitch />
           <ListRow
             icon="ban-outline"
@@ -41,7 +43,8 @@ export default function SettingsScreen() {
             onPress={() => router.push('/settings/blocked')}
           />
         </Card>
-        <Card padded={false} title={t('sections.preferences')}>
+        <SectionHeader title={t('sections.preferences')} />
+        <Card padded={false}>
           <ListRow
             icon="notifications-outline"
             title={t('notifications')}
@@ -60,7 +63,8 @@ export default function SettingsScreen() {
             onPress={() => router.push('/settings/language')}
           />
         </Card>
-        <Card padded={false} title={t('sections.help')}>
+        <SectionHeader title={t('sections.help')} />
+        <Card padded={false}>
           <ListRow
             icon="heart-outline"
             title={t('guidelines')}

@@ -59,7 +59,7 @@ def upgrade() -> None:
         "users",
         [
             sa.literal_column(
-                "regexp_replace(normalize(lower(handle) COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
+                "regexp_replace(normalize(lower(handle COLLATE \"und-x-icu\") COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
             ),
             "id",
         ],
@@ -70,7 +70,7 @@ def upgrade() -> None:
         "users",
         [
             sa.literal_column(
-                "regexp_replace(normalize(lower(regexp_replace(display_name, '^.* '::text, ''::text, 'g'::text)) COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
+                "regexp_replace(normalize(lower(regexp_replace(display_name, '^.* '::text, ''::text, 'g'::text) COLLATE \"und-x-icu\") COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
             ),
             "id",
         ],
@@ -81,7 +81,7 @@ def upgrade() -> None:
         "users",
         [
             sa.literal_column(
-                "regexp_replace(normalize(lower(display_name) COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
+                "regexp_replace(normalize(lower(display_name COLLATE \"und-x-icu\") COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
             ),
             "id",
         ],
@@ -92,7 +92,7 @@ def upgrade() -> None:
         "users",
         [
             sa.literal_column(
-                "regexp_replace(normalize(lower(regexp_replace(display_name, '^[^ ]* ?'::text, ''::text, 'g'::text)) COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
+                "regexp_replace(normalize(lower(regexp_replace(display_name, '^[^ ]* ?'::text, ''::text, 'g'::text) COLLATE \"und-x-icu\") COLLATE \"C\", NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text)"
             ),
             "id",
         ],

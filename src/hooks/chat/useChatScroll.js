@@ -1,4 +1,5 @@
-import { useCallback, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
+import { useReducedMotion } from 'react-native-reanimated'
 
 const END_THRESHOLD = 80
 
@@ -11,24 +12,25 @@ const END_THRESHOLD = 80
  * @param {boolean} options.startsAtEnd
  */
 export function useChatScroll({ hasNewer, startsAtEnd }) {
+  const isMotionReduced = useReducedMotion()
   const listRef = useRef(null)
   const isFollowingRef = useRef(startsAtEnd)
   const lastOffsetRef = useRef(0)
   const [isFollowing, setIsFollowing] = useState(startsAtEnd)
 
-  const setFollowing = useCallback((value) => {
+  function setFollowing(value) {
     isFollowingRef.current = value
     setIsFollowing(value)
-  }, [])
+  }
 
-  const scrollToEnd = useCallback(() => {
+  function scrollToEnd() {
     setFollowing(true)
-    listRef.current?.scrollToEnd({ animated: false })
-  }, [setFollowing])
+    followEnd()
+  }
 
-  const scrollToRow = useCallback((index, { animated }) => {
-    listRef.current?.scrollToIndex({ index, animated, viewPosition: 0.5 })
-  }, [])
+  function scrollToRow(index) {
+    listRef.current?.scrollToIndex({ index, animated: !isMotionReduced, viewPosition: 0.5 })
+  }
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const distanceToEnd = contentSize.height - layoutMeasurement.height - contentOffset.y

@@ -10,7 +10,7 @@ import { useApiMutation } from '../api/useApiMutation'
 export const MESSAGE_PAGE_SIZE = 40
 
 const getEdgeSequence = (window, direction) =>
-  window.messages.at(direction === 'older' ? 0 : -1).sequence
+  window.messages.at(direction === 'older' ? 0 : -1)?.sequence
 
 /**
  * The messages that a chat shows. Two windows are cached. `latest` holds the newest page, and is

@@ -51,8 +51,8 @@ function refreshQuotes(messages, updates) {
 
 /** Applies new and changed messages. One outside the window only updates the quotes of it. */
 export function applyMessages(window, updates) {
-  const firstSequence = window.hasOlder ? window.messages[0].sequence : 0
-  const lastSequence = window.hasNewer ? window.messages.at(-1).sequence : Infinity
+  const firstSequence = window.hasOlder ? window.messages[0]?.sequence : 0
+  const lastSequence = window.hasNewer ? window.messages.at(-1)?.sequence : Infinity
   const inWindow = updates.filter(
     ({ sequence }) => sequence >= firstSequence && sequence <= lastSequence,
   )

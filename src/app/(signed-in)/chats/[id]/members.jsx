@@ -1,0 +1,24 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { MemberList } from '../../../../components/chat/MemberList'
+import { QueryState } from '../../../../components/ui/QueryState'
+import { RowSkeleton } from '../../../../components/ui/RowSkeleton'
+import { Screen } from '../../../../components/ui/Screen'
+import { useChatGoneState } from '../../../../hooks/chat/useChatGoneState'
+import { useConversation } from '../../../../hooks/chat/useConversation'
+
+export default function MembersRoute() {
+  const { t } = useTranslation('chat')
+  const { id } = useLocalSearchParams()
+  const query = useConversation(id)
+  const goneState = useChatGoneState()
+
+  return (
+    <Screen title={t('group.members')} subtitle={query.data?.name}>
+      <QueryState query={query} skeleton={<RowSkeleton />} notFound={goneState}>
+        {(group) => <MemberList group={group} />}
+      </QueryState>
+    </Screen>
+  )
+}

@@ -1,0 +1,18 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { SendDilemmaForm } from '../../../../components/chat/SendDilemmaForm'
+import { Screen } from '../../../../components/ui/Screen'
+import { useDilemma } from '../../../../hooks/dilemmas/useDilemma'
+
+export default function SendDilemmaRoute() {
+  const { t } = useTranslation('chat')
+  const { id } = useLocalSearchParams()
+  const { data: dilemma } = useDilemma(id)
+
+  return (
+    <Screen title={t('sendDilemma.title')} subtitle={dilemma?.text}>
+      <SendDilemmaForm dilemmaId={id} />
+    </Screen>
+  )
+}

@@ -1,0 +1,41 @@
+import { useRouter } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+
+import { RequestCard } from '../../components/chat/RequestCard'
+import { Notice } from '../../components/ui/Notice'
+import { PagedList } from '../../components/ui/PagedList'
+import { RowSkeleton } from '../../components/ui/RowSkeleton'
+import { Screen } from '../../components/ui/Screen'
+import { useConversations } from '../../hooks/chat/useConversations'
+
+const renderRequest = ({ item }) => <RequestCard conversation={item} />
+
+export default function RequestsRoute() {
+  const { t } = useTranslation('chat')
+  const router = useRouter()
+  const query = useConversations('request')
+
+  return (
+    <Screen title={t('requests.title')}>
+      <PagedList
+        query={query}
+        header={
+          query.items.length > 0 && (
+            <Notice tone="primary" icon="eye-off-outline" text={t('requests.explanation')} />
+          )
+        }
+        renderItem={renderRequest}
+        skeleton={<RowSkeleton rowCount={3} />}
+        empty={{
+          icon: 'mail-open-outline',
+          title: t('requests.emptyTitle'),
+          message: t('requests.emptyMessage'),
+          action: {
+            label: t('requests.emptyAction'),
+            onPress: () => router.dismissTo('/messages'),
+          },
+        }}
+      />
+    </Screen>
+  )
+}

@@ -72,7 +72,7 @@ test.each([
 })
 
 test.each([
-  [5, '5 m to 10 m: 12 votes'],
+  [5, '5 m to 10 m: 12 votes, 144 an hour'],
   [60, '1 h to 2 h: 12 votes'],
   [720, '12 h to 1 d: 12 votes, 1 an hour'],
 ])('the chart describes its busiest bar of %i minutes', async (bucketMinutes, expectedText) => {

@@ -23,7 +23,9 @@ const getSwitch = (name) => screen.getByRole('switch', { name })
 function serveInbox(notifications) {
   let items = notifications
   network.on('listNotifications', () => buildPage(items))
-  network.on('countUnreadNotifications', () => ({ count: items.filter(({ read }) => !read).length }))
+  network.on('countUnreadNotifications', () => ({
+    count: items.filter(({ read }) => !read).length,
+  }))
   network.on('markNotificationsRead', () => {
     items = items.map((item) => ({ ...item, read: true }))
     return null
@@ -33,6 +35,16 @@ function serveInbox(notifications) {
 describe('inbox', () => {
   test('the bell counts a notification as it arrives', async () => {
     serveInbox([])
+    await renderApp('/ladder')
+
+    serveInbox([unreadNotification])
+    await socket.receive('notification:new', unreadNotification)
+    await finishAnimations()
+
+    expect(getBell('Notifications, 1 unread')).toBeOnTheScreen()
+  })
+
+  test('the bell counts a notification that arrives during its first request', async () => {
     await renderApp('/ladder')
 
     serveInbox([unreadNotification])
@@ -132,7 +144,9 @@ describe('switches', () => {
       await finishAnimations()
     }
 
-    const savedKinds = network.requests('updateAccount').map(({ body }) => body.mutedNotificationKinds)
+    const savedKinds = network
+      .requests('updateAccount')
+      .map(({ body }) => body.mutedNotificationKinds)
     expect(savedKinds).toEqual([['like', 'vote'], ['vote']])
     expect(screen.getAllByRole('switch', { checked: false })).toEqual([getSwitch('Votes')])
   })

@@ -63,7 +63,7 @@ test('a rank reached while the app was closed is celebrated at the next start', 
 })
 
 test('the celebration waits until the user returns to a tab', async () => {
-  await renderApp('/settings/notifications', { account })
+  await renderApp('/notifications', { account })
   await receiveAccountChange(promotedAccount)
   expect(queryCelebration()).not.toBeOnTheScreen()
 

@@ -15,7 +15,7 @@ const setUpSeededInsights = (textPrefix) => async (backend) => {
 
 async function setUpEveryNotification(backend) {
   const { user, dilemma, followers } = await createUserWith49Aura(backend)
-  const friend = await backend.signInTestAccount()
+  const friend = await backend.createUser({ displayName: 'Theo' })
   const stranger = await backend.createUser({
     displayName: 'Maximiliana Featherstonehaugh-Oyelaran',
   })

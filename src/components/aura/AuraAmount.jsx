@@ -9,14 +9,20 @@ import { Text } from '../ui/Text'
 /**
  * @param {object} props
  * @param {number} props.aura
+ * @param {boolean} [props.compact] - Fits a third of a small phone's width.
  */
-export function AuraAmount({ aura }) {
+export function AuraAmount({ aura, compact = false }) {
   const styles = useStyles()
 
   return (
-    <View style={styles.pill}>
-      <Icon name="sparkles" size={14} color="aura" />
-      <Text variant="bodyStrong" color="aura" maxFontSizeMultiplier={1.2} style={styles.amount}>
+    <View style={[styles.pill, compact && styles.compact]}>
+      <Icon name="sparkles" size={compact ? 12 : 14} color="aura" />
+      <Text
+        variant={compact ? 'captionStrong' : 'bodyStrong'}
+        color="aura"
+        maxFontSizeMultiplier={1.2}
+        style={styles.amount}
+      >
         {formatCount(aura)}
       </Text>
     </View>
@@ -33,5 +39,6 @@ const useStyles = defineStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.auraContainer,
   },
+  compact: { minHeight: 26, paddingHorizontal: spacing.sm },
   amount: { fontVariant: ['tabular-nums'] },
 }))

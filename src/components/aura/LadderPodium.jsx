@@ -47,7 +47,7 @@ function PodiumColumn({ entry }) {
       <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
         {user.displayName}
       </Text>
-      <AuraAmount aura={aura} />
+      <AuraAmount aura={aura} compact />
       <View style={[styles.step, isFirst && styles.firstStep, { minHeight: stepHeight }]}>
         <Text variant="heading" color={isFirst ? 'onBrand' : 'primary'} align="center">
           {position}
@@ -69,8 +69,8 @@ export function LadderPodiumSkeleton() {
             <View key={index} style={styles.column}>
               <Skeleton width={avatarSize} height={avatarSize} />
               <Skeleton width={56} style={styles.nameSkeleton} />
-              <Skeleton width={68} height={30} />
-              <Skeleton height={stepHeight} radius={0} style={styles.stepSkeleton} />
+              <Skeleton width={68} height={26} />
+              <Skeleton height={stepHeight} radius={radii.picture} style={styles.stepSkeleton} />
             </View>
           )
         })}
@@ -84,6 +84,8 @@ const STEP_SHAPE = {
   marginTop: 2,
   borderTopLeftRadius: radii.picture,
   borderTopRightRadius: radii.picture,
+  borderBottomLeftRadius: 0,
+  borderBottomRightRadius: 0,
 }
 
 const useStyles = defineStyles((colors) => ({

@@ -15,13 +15,13 @@ const HOUR_MINUTES = 60
 
 const formatMinutes = (minutes) => formatDuration(minutes * 60)
 
-/** A bucket longer than an hour also states its hourly rate. */
+/** A bucket that is not one hour long also states its hourly rate. */
 function describeBucket(t, { bucketMinutes, voteCounts }, index) {
   const count = voteCounts[index]
   const votes = t('common:voteCount', { count })
   const rate = Math.round((count * HOUR_MINUTES * 10) / bucketMinutes) / 10
   return t(index === 0 ? 'chart.firstBucket' : 'chart.laterBucket', {
-    votes: bucketMinutes > HOUR_MINUTES && count > 0 ? t('chart.rate', { votes, rate }) : votes,
+    votes: bucketMinutes !== HOUR_MINUTES && count > 0 ? t('chart.rate', { votes, rate }) : votes,
     start: formatMinutes(index * bucketMinutes),
     end: formatMinutes((index + 1) * bucketMinutes),
   })

@@ -1,7 +1,9 @@
 import clamp from 'lodash/clamp'
 import { View } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { radii } from '../../constants/theme'
+import { useAnimatedNumber } from '../../hooks/dilemmas/useAnimatedNumber'
 import { defineStyles } from '../../hooks/theme/defineStyles'
 import { useTheme } from '../../hooks/theme/useTheme'
 
@@ -15,11 +17,12 @@ import { useTheme } from '../../hooks/theme/useTheme'
 export function ProgressBar({ fraction, color = 'primary' }) {
   const { colors } = useTheme()
   const styles = useStyles()
-  const width = `${clamp(fraction, 0, 1) * 100}%`
+  const percent = useAnimatedNumber(clamp(fraction, 0, 1) * 100)
+  const widthStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }))
 
   return (
     <View aria-hidden style={styles.track}>
-      <View style={[styles.fill, { width, backgroundColor: colors[color] }]} />
+      <Animated.View style={[styles.fill, { backgroundColor: colors[color] }, widthStyle]} />
     </View>
   )
 }

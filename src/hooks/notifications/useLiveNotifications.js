@@ -10,16 +10,20 @@ const KINDS_THAT_CHANGE_AURA = ['vote', 'comment', 'like', 'follow', 'rank_up']
 /** Keeps the inbox, its badge and the viewer's Aura current. */
 export function useLiveNotifications() {
   const queryClient = useQueryClient()
-  const refreshInbox = () => queryClient.invalidateQueries({ queryKey: notificationKeys.all })
-  const refreshAccount = () => queryClient.invalidateQueries({ queryKey: accountKeys.detail() })
+
+  // Invalidation alone would join a first fetch in flight, whose response may predate the event.
+  async function refetchQueries(queryKey) {
+    await queryClient.cancelQueries({ queryKey })
+    await queryClient.invalidateQueries({ queryKey })
+  }
 
   useSocketEvent('notification:new', ({ kind }) => {
-    refreshInbox()
-    if (KINDS_THAT_CHANGE_AURA.includes(kind)) refreshAccount()
+    refetchQueries(notificationKeys.all)
+    if (KINDS_THAT_CHANGE_AURA.includes(kind)) refetchQueries(accountKeys.detail())
   })
   // Events sent while the socket was closed are not replayed.
   useSocketConnect(() => {
-    refreshInbox()
-    refreshAccount()
+    queryClient.invalidateQueries({ queryKey: notificationKeys.all })
+    queryClient.invalidateQueries({ queryKey: accountKeys.detail() })
   })
 }

@@ -8,8 +8,9 @@ class FakeVideoPlayer {
   muted = false
   currentTime = 0
 
-  constructor(uri) {
+  constructor({ uri, headers }) {
     this.uri = uri
+    this.headers = headers
   }
 
   play() {
@@ -33,9 +34,9 @@ class FakeVideoPlayer {
   }
 }
 
-export function useVideoPlayer(uri, setUp) {
+export function useVideoPlayer(source, setUp) {
   const [player] = useState(() => {
-    const newPlayer = new FakeVideoPlayer(uri)
+    const newPlayer = new FakeVideoPlayer(source)
     setUp(newPlayer)
     return newPlayer
   })

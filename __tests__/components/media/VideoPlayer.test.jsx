@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { Image } from 'expo-image'
 import { router } from 'expo-router'
 import { View } from 'react-native'
 
@@ -39,6 +40,18 @@ test('plays, mutes and pauses', async () => {
   await press('Pause video')
 
   expect(getPlayer()).toMatchObject({ playing: false, muted: true })
+})
+
+test('sends the headers of a confidential video and keeps its poster off the disk', async () => {
+  const headers = { Authorization: 'Bearer token' }
+
+  await renderPlaying({ ...buildVideo(), headers })
+
+  expect(getPlayer().headers).toEqual(headers)
+  expect(screen.UNSAFE_getByType(Image).props).toMatchObject({
+    source: { headers },
+    cachePolicy: 'memory',
+  })
 })
 
 test('shows the elapsed time', async () => {

@@ -25,6 +25,7 @@ const CONTROLS_GRADIENT = ['rgba(0, 0, 0, 0)', 'rgba(0, 0, 0, 0.6)', 'rgba(0, 0,
  * @param {object} props
  * @param {{ url: string, thumbnailUrl?: string, width: number, height: number, durationSec: number }} props.video
  *   Without `thumbnailUrl`, as for a local file, the first frame serves as the poster.
+ *   Optional `headers` are sent with its requests.
  */
 export function VideoPlayer({ video }) {
   // The key resets playback when a list recycles the cell for another video.
@@ -48,7 +49,10 @@ function Player({ video }) {
         <MediaImage media={video} contentFit="contain" style={StyleSheet.absoluteFill} />
       )}
       {(isActive || !hasPoster) && (
-        <VideoSurface uri={resolveMediaUrl(video.url)} playback={playback} />
+        <VideoSurface
+          source={{ uri: resolveMediaUrl(video.url), headers: video.headers }}
+          playback={playback}
+        />
       )}
       {/* Screen readers use the play button below instead. */}
       <Pressable

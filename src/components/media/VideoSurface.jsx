@@ -12,12 +12,12 @@ const configurePlayer = (player, properties) => Object.assign(player, properties
  * Holds a native player and keeps it equal to `playback`.
  *
  * @param {object} props
- * @param {string} props.uri
+ * @param {{ uri: string, headers?: object }} props.source
  * @param {ReturnType<typeof import('../../hooks/media/useVideoPlayback').useVideoPlayback>} props.playback
  */
-export function VideoSurface({ uri, playback }) {
+export function VideoSurface({ source, playback }) {
   const { isPlaying, isMuted, seekRequest } = playback
-  const player = useVideoPlayer(uri, (newPlayer) =>
+  const player = useVideoPlayer(source, (newPlayer) =>
     configurePlayer(newPlayer, { timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SECONDS }),
   )
 

@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo'
 import { useVideoPlayer, VideoView } from 'expo-video'
-import { useEffect } from 'react'
+import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet } from 'react-native'
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25
@@ -31,6 +31,10 @@ export function VideoSurface({ source, playback }) {
     if (isPlaying) player.play()
     else player.pause()
   }, [player, isPlaying])
+
+  // The native player starts loading during render, before the listeners below exist.
+  const reportStatus = useEffectEvent(() => playback.handleStatusChange(player.status))
+  useEffect(() => reportStatus(), [player])
 
   useEventListener(player, 'timeUpdate', (event) => playback.handleTimeUpdate(event.currentTime))
   useEventListener(player, 'statusChange', (event) => playback.handleStatusChange(event.status))

@@ -125,6 +125,17 @@ describe('transient failures', () => {
     expect(getSentTexts()).toEqual(['a', 'a'])
   })
 
+  test('a rate limit is explained once while the item waits', async () => {
+    handler.send.mockRejectedValue(new ApiError({ code: 'rate_limited', retryAfterSeconds: 10 }))
+
+    await enqueue('a')
+    expect(screen.getByText(/Tossup will send this as soon as it can/)).toBeOnTheScreen()
+    await advanceTime(10_000)
+
+    expect(getSentTexts()).toEqual(['a', 'a'])
+    expect(screen.queryByRole('alert')).toBeNull()
+  })
+
   test('a retry sees the progress that updatePayload stored', async () => {
     handler.send.mockImplementationOnce(async (_item, { updatePayload }) => {
       updatePayload({ mediaId: 'uploaded' })

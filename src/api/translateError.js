@@ -3,6 +3,10 @@ import { i18n } from '../i18n'
 const SECONDS_PER_MINUTE = 60
 const SECONDS_PER_HOUR = 3600
 
+function translateLimit(error) {
+  return i18n.t([`errors:limits.${error.body?.limit}`, 'errors:codes.rate_limited'])
+}
+
 function translateRetryDelay(seconds) {
   if (seconds < SECONDS_PER_MINUTE) return i18n.t('errors:retryIn.seconds', { count: seconds })
   if (seconds < SECONDS_PER_HOUR) {
@@ -17,11 +21,15 @@ export function translateError(error) {
     return i18n.t([`errors:codes.${error?.code}`, 'errors:unknown'])
   }
 
-  const message = i18n.t([`errors:limits.${error.body?.limit}`, 'errors:codes.rate_limited'])
   const advice = error.retryAfterSeconds
     ? translateRetryDelay(Math.ceil(error.retryAfterSeconds))
     : i18n.t('errors:retryIn.unknown')
-  return `${message} ${advice}`
+  return `${translateLimit(error)} ${advice}`
+}
+
+/** Explains a `rate_limited` error of a queued item, which the user need not send again. */
+export function translateDeferral(error) {
+  return `${translateLimit(error)} ${i18n.t('errors:deferred')}`
 }
 
 /** Returns the sentence to show beside a field, for a client or server validation error. */

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { WelcomeHero } from '../../components/auth/WelcomeHero'
+import { PendingShareNotice } from '../../components/sharing/PendingShareNotice'
 import { Button } from '../../components/ui/Button'
 import { Notice } from '../../components/ui/Notice'
 import { Text } from '../../components/ui/Text'
@@ -27,6 +28,7 @@ export default function WelcomeScreen() {
         <WelcomeHero />
         <View style={[styles.actions, { paddingBottom: insets.bottom + spacing.lg }]}>
           {hasExpired && <Notice tone="aura" text={t('welcome.sessionExpired')} />}
+          <PendingShareNotice />
           <Button label={t('welcome.createAccount')} onPress={() => router.push('/onboarding')} />
           <Button
             variant="tonal"

@@ -4,7 +4,7 @@ import { useSelector, useStore } from 'react-redux'
 
 import { createPersistedCache } from '../../api/persistedCache'
 import { createSessionClients } from '../../api/sessionClients'
-import { translateError } from '../../api/translateError'
+import { translateDeferral, translateError } from '../../api/translateError'
 import { SessionClientsContext } from '../../hooks/session/useSessionClients'
 import { useIsOnline } from '../../hooks/useIsOnline'
 import { useServices } from '../../hooks/useServices'
@@ -26,6 +26,7 @@ function createSessionScope({ store, services, token }) {
     handlers: queueHandlers,
     context: { ...clients, services },
     onDiscardRejected: (error) => showToast(translateError(error), { tone: 'error' }),
+    onRateLimit: (error) => showToast(translateDeferral(error)),
   })
   return { ...clients, offlineQueue, requestedToggleValues: new Map() }
 }

@@ -18,6 +18,7 @@ export class OfflineQueue {
   #handlers
   #context
   #onDiscardRejected
+  #onRateLimit
   #isRunning = false
   #sendingLaneKeys = new Set()
   /** Item id to `{ failureCount, timer, isRateLimited }`; `timer` is null once the delay is over. */
@@ -29,12 +30,14 @@ export class OfflineQueue {
    * @param {Record<string, import('./handlers').QueueHandler>} options.handlers
    * @param {{ api: object, socket: object, queryClient: object, services: object }} options.context
    * @param {(error: Error) => void} options.onDiscardRejected Tells the user why an item was removed.
+   * @param {(error: Error) => void} options.onRateLimit Tells the user why an item stays pending.
    */
-  constructor({ store, handlers, context, onDiscardRejected }) {
+  constructor({ store, handlers, context, onDiscardRejected, onRateLimit }) {
     this.#store = store
     this.#handlers = handlers
     this.#context = context
     this.#onDiscardRejected = onDiscardRejected
+    this.#onRateLimit = onRateLimit
   }
 
   /** Starts sending, and returns the function that stops it. */
@@ -127,6 +130,8 @@ export class OfflineQueue {
 
   #handleFailure(item, error) {
     if (error.isTransient || error.isSessionError) {
+      const wasRateLimited = this.#backoffs.get(item.id)?.isRateLimited
+      if (error.code === 'rate_limited' && !wasRateLimited) this.#onRateLimit(error)
       this.#scheduleRetry(item.id, error)
       return
     }

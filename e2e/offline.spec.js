@@ -125,7 +125,7 @@ test('a change of account leaves nothing of the first account', async ({ backend
   await page.goto('/settings')
   await page.getByRole('button', { name: 'Sign out' }).click()
   await expect(page.getByText(/1 vote, comment or message hasn’t been sent/)).toBeVisible()
-  await page.getByRole('button', { name: 'Delete and sign out' }).click()
+  await page.getByRole('button', { name: 'Discard and sign out' }).click()
   await expect(page.getByRole('button', { name: 'Create account' })).toBeVisible()
   unblockServer()
   await signIn(page, secondUser)

@@ -1,3 +1,5 @@
+import { QueryObserver } from '@tanstack/react-query'
+
 import { removeCachedEntities, updateCachedEntity } from '../../src/api/entityCache'
 import { createQueryClient } from '../../src/api/queryClient'
 
@@ -41,17 +43,32 @@ test('updateCachedEntity leaves an invalidated query invalidated', async () => {
   expect(queryClient.getQueryState(['detail']).isInvalidated).toBe(true)
 })
 
-test('updateCachedEntity is not overwritten by a response that was in flight', async () => {
-  const fetching = queryClient.fetchQuery({
-    queryKey: ['detail'],
-    queryFn: async () => first,
-    staleTime: 0,
+describe('while a mounted query is fetching', () => {
+  let fetching
+
+  beforeEach(() => {
+    const observer = new QueryObserver(queryClient, {
+      queryKey: ['detail'],
+      queryFn: async () => first,
+    })
+    observer.subscribe(() => {})
+    fetching = observer.refetch()
   })
 
-  updateCachedEntity(queryClient, 'first', { voteCount: 5 })
-  await fetching
+  test('the response overwrites no update', async () => {
+    updateCachedEntity(queryClient, 'first', { voteCount: 5 })
+    updateCachedEntity(queryClient, 'first', { isSaved: true })
+    await fetching
 
-  expect(queryClient.getQueryData(['detail']).voteCount).toBe(5)
+    expect(queryClient.getQueryData(['detail'])).toMatchObject({ voteCount: 5, isSaved: true })
+  })
+
+  test('cancelling the fetch reverts no update', async () => {
+    updateCachedEntity(queryClient, 'first', { voteCount: 5 })
+    await queryClient.cancelQueries()
+
+    expect(queryClient.getQueryData(['detail']).voteCount).toBe(5)
+  })
 })
 
 test('updateCachedEntity does not apply to a later response', async () => {

@@ -170,7 +170,7 @@ describe('sign-out', () => {
     })
     expect(await readStorage()).toContain(account.email)
 
-    await answerSignOut(result, 'Delete and sign out')
+    await answerSignOut(result, 'Discard and sign out')
 
     expect(await readStorage()).not.toMatch(new RegExp(`private|${account.id}`))
     expect(await services.tokenStorage.get()).toBeNull()

@@ -19,13 +19,21 @@ function updateQuery(query, updater) {
   if (data !== undefined && data !== query.state.data) query.setState({ data })
 }
 
+/** Whether a query's `action` installs a response, or reverts to the state before a cancelled fetch. */
+function replacesData({ type, manual, state }) {
+  return (type === 'success' && !manual) || (type === 'setState' && state.fetchStatus === 'idle')
+}
+
 // A response in flight may have been read before the change, and would overwrite it.
 function reapplyAfterFetch(queryCache, query, updater) {
-  const unsubscribe = queryCache.subscribe((event) => {
-    if (event.query !== query) return
-    if (event.type !== 'removed' && query.state.fetchStatus === 'fetching') return
-    unsubscribe()
-    if (event.action?.type === 'success') updateQuery(query, updater)
+  const unsubscribe = queryCache.subscribe(({ query: eventQuery, type, action }) => {
+    if (eventQuery !== query) return
+    if (action && replacesData(action)) {
+      unsubscribe()
+      updateQuery(query, updater)
+    } else if (type === 'removed' || ['error', 'pause'].includes(action?.type)) {
+      unsubscribe()
+    }
   })
 }
 

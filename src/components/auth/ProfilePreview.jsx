@@ -5,7 +5,6 @@ import { View } from 'react-native'
 import { radii, spacing } from '../../constants/theme'
 import { defineStyles } from '../../hooks/theme/defineStyles'
 import { Avatar } from '../ui/Avatar'
-import { RankBadge } from '../ui/RankBadge'
 import { Text } from '../ui/Text'
 
 /**
@@ -24,12 +23,9 @@ export function ProfilePreview({ control }) {
     <View aria-hidden style={styles.card}>
       <Avatar user={{ id: 'preview', displayName }} size={48} />
       <View style={styles.names}>
-        <View style={styles.nameRow}>
-          <Text variant="subheading" numberOfLines={1} style={styles.name}>
-            {displayName}
-          </Text>
-          <RankBadge rank="unknown" />
-        </View>
+        <Text variant="subheading" numberOfLines={1}>
+          {displayName}
+        </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           @{handle || t('onboarding.profile.exampleHandle')}
         </Text>
@@ -49,6 +45,4 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.primaryContainer,
   },
   names: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
 }))

@@ -17,7 +17,26 @@ const unreadNotification = buildNotification({
 })
 
 const getBell = (name) => screen.getByRole('button', { name })
-const getSwitch = (name) => screen.getByRole('switch', { name })
+
+const SWITCH_LABELS = [
+  'Votes',
+  'Results',
+  'Decisions',
+  'Comments',
+  'Mentions',
+  'Likes',
+  'Messages',
+  'New followers',
+  'New ranks',
+]
+
+// Testing Library has no role for Android's native switch, whose value is the prop `on`.
+function listMutedLabels() {
+  return SWITCH_LABELS.filter((label) => {
+    const { value, on } = screen.getByLabelText(label).props
+    return !(value ?? on)
+  })
+}
 
 /** Answers like the server for an inbox that holds `notifications`. */
 function serveInbox(notifications) {
@@ -117,15 +136,14 @@ describe('switches', () => {
   const account = buildAccount({ mutedNotificationKinds: ['like'] })
 
   async function setSwitch(name, value) {
-    fireEvent(getSwitch(name), 'valueChange', value)
+    fireEvent(screen.getByLabelText(name), 'valueChange', value)
     await finishAnimations()
   }
 
   test('there is one for each kind, and a muted kind is off', async () => {
     await renderApp('/settings/notifications', { account })
 
-    expect(screen.getAllByRole('switch')).toHaveLength(9)
-    expect(screen.getAllByRole('switch', { checked: false })).toEqual([getSwitch('Likes')])
+    expect(listMutedLabels()).toEqual(['Likes'])
   })
 
   test('quick changes show at once and are saved in order', async () => {
@@ -138,7 +156,7 @@ describe('switches', () => {
 
     await setSwitch('Votes', false)
     await setSwitch('Likes', true)
-    expect(getSwitch('Votes')).not.toBeChecked()
+    expect(listMutedLabels()).toEqual(['Votes'])
     for (const index of [0, 1]) {
       responseResolvers[index]()
       await finishAnimations()
@@ -148,7 +166,7 @@ describe('switches', () => {
       .requests('updateAccount')
       .map(({ body }) => body.mutedNotificationKinds)
     expect(savedKinds).toEqual([['like', 'vote'], ['vote']])
-    expect(screen.getAllByRole('switch', { checked: false })).toEqual([getSwitch('Votes')])
+    expect(listMutedLabels()).toEqual(['Votes'])
   })
 
   test('a switch moves back when saving fails', async () => {
@@ -157,7 +175,7 @@ describe('switches', () => {
 
     await setSwitch('Votes', false)
 
-    expect(getSwitch('Votes')).toBeChecked()
+    expect(listMutedLabels()).toEqual(['Likes'])
   })
 
   test('a switch moves back while offline', async () => {
@@ -166,6 +184,6 @@ describe('switches', () => {
 
     await setSwitch('Votes', false)
 
-    expect(getSwitch('Votes')).toBeChecked()
+    expect(listMutedLabels()).toEqual(['Likes'])
   })
 })

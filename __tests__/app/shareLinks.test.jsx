@@ -1,13 +1,14 @@
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 
+import { PendingShareNotice } from '../../src/components/sharing/PendingShareNotice'
 import { useShareDilemma } from '../../src/hooks/sharing/useShareDilemma'
 import { startSession } from '../../src/store/session'
 import { buildDilemma } from '../support/factories/dilemmas'
 import { buildAccount, buildCredentials } from '../support/factories/users'
 import { finishAnimations, pressByRole } from '../support/interactions'
 import { apiError, network } from '../support/network'
-import { killApp, renderApp, renderAppHook } from '../support/render'
+import { killApp, renderApp, renderAppHook, renderScreen } from '../support/render'
 
 const dilemma = buildDilemma({ text: 'Tea or coffee?' })
 const link = { id: 'share1', url: 'https://tossup.test/s/share1', dilemmaId: dilemma.id }
@@ -21,7 +22,9 @@ beforeEach(() => {
 
 describe('sharing', () => {
   async function shareDilemma(shareLink) {
-    const { result } = await renderAppHook(useShareDilemma, { services: { sharing: { shareLink } } })
+    const { result } = await renderAppHook(useShareDilemma, {
+      services: { sharing: { shareLink } },
+    })
     act(() => result.current(dilemma))
     await finishAnimations()
   }
@@ -95,6 +98,15 @@ describe('opening a link', () => {
     await finishAnimations()
 
     expect(screen).toHavePathnameWithParams(SHARED_DILEMMA_HREF)
+  })
+
+  test('a signed-out visitor is told that it will open', async () => {
+    await openApp('/s/share1', { account: null })
+    await killApp()
+
+    await renderScreen(<PendingShareNotice />, { account: null })
+
+    expect(screen.getByText(/opens as soon as you’re in/)).toBeOnTheScreen()
   })
 
   test('it does not open again at the next start', async () => {

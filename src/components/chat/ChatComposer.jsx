@@ -75,7 +75,7 @@ export function ChatComposer({ conversationId, quotedMessage, inputRef, onCancel
         createPhotoAction('camera', 'camera-outline'),
         {
           label: t('attachment.dilemma'),
-          icon: 'git-compare-outline',
+          icon: 'help-circle-outline',
           onPress: () => router.push(`/chats/${conversationId}/dilemmas`),
         },
       ],

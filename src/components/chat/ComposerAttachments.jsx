@@ -47,7 +47,7 @@ export function ComposerAttachments({ attachments, quotedMessage, isPreparing, o
       )}
       {dilemma && (
         <AttachmentBanner
-          icon="git-compare-outline"
+          icon="help-circle-outline"
           title={t('attachment.dilemma')}
           text={dilemma.text}
           removeLabel={t('composer.removeDilemma')}

@@ -2,14 +2,12 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useContacts } from '../../hooks/chat/useContacts'
-import { useNoContactsState } from '../../hooks/chat/useNoContactsState'
 import { Avatar } from '../ui/Avatar'
 import { KeyboardAvoidingContainer } from '../ui/KeyboardAvoidingContainer'
-import { PagedList } from '../ui/PagedList'
-import { RowSkeleton } from '../ui/RowSkeleton'
 import { ScreenFooter } from '../ui/ScreenFooter'
-import { RecipientSearch } from './RecipientSearch'
+import { RecipientList } from './RecipientList'
 import { SelectableRow } from './SelectableRow'
+import { SelectionChips } from './SelectionChips'
 
 /**
  * Picks among the people whom the viewer follows. It must be a direct child of Screen.
@@ -23,7 +21,6 @@ export function ContactPicker({ selection, currentMembers = [], submitButton }) 
   const { t } = useTranslation('chat')
   const [searchText, setSearchText] = useState('')
   const query = useContacts(searchText)
-  const emptyState = useNoContactsState(searchText)
 
   function renderContact({ item: user }) {
     const isMember = currentMembers.some(({ id }) => id === user.id)
@@ -41,20 +38,17 @@ export function ContactPicker({ selection, currentMembers = [], submitButton }) 
 
   return (
     <KeyboardAvoidingContainer>
-      <RecipientSearch
-        selection={selection}
-        label={t('picker.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <PagedList
-        grouped
+      <RecipientList
         query={query}
         renderItem={renderContact}
-        skeleton={<RowSkeleton />}
-        empty={emptyState}
+        searchLabel={t('picker.search')}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
       />
-      <ScreenFooter>{submitButton}</ScreenFooter>
+      <ScreenFooter>
+        <SelectionChips selection={selection} />
+        {submitButton}
+      </ScreenFooter>
     </KeyboardAvoidingContainer>
   )
 }

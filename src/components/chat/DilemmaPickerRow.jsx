@@ -25,7 +25,7 @@ export function DilemmaPickerRow({ dilemma, onPress }) {
         {cover ? (
           <MediaImage media={cover} style={StyleSheet.absoluteFill} />
         ) : (
-          <Icon name="git-compare-outline" color="primary" />
+          <Icon name="help-circle-outline" color="primary" />
         )}
       </View>
       <View style={rowStyles.text}>

@@ -33,7 +33,7 @@ export function MessageBubble({ message, isOwn, startsGroup, senderName, accessi
     [`borderTop${side}Radius`]: startsGroup ? radii.bubble : TAIL_RADIUS,
     [`borderBottom${side}Radius`]: TAIL_RADIUS,
   }
-  const hasName = Boolean(senderName) && isVisible
+  const hasName = Boolean(senderName)
 
   return (
     <View style={[styles.bubble, isOnBrand && styles.own, message.media && styles.media, corners]}>

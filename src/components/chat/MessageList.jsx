@@ -46,7 +46,7 @@ export function MessageList({
 }) {
   const { t } = useTranslation('chat')
   const { accountId: viewerId } = useSession()
-  const { window, loadPage, failedDirection, discardHistory } = messageWindow
+  const { window, loadPage, hasPageFailed, discardHistory } = messageWindow
   const { messages, hasOlder, hasNewer, anchorSequence } = window
   const [isLoaded, setIsLoaded] = useState(false)
   const { isFollowing, scrollToEnd, scrollToRow, listProps } = useChatScroll({
@@ -100,7 +100,7 @@ export function MessageList({
   const renderPageStatus = (direction, hasMore) => (
     <PageStatus
       hasMore={hasMore}
-      hasFailed={failedDirection === direction}
+      hasFailed={hasPageFailed(direction)}
       onRetry={() => loadPage(direction)}
     />
   )

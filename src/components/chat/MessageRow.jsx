@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { spacing } from '../../constants/theme'
 import { useMessageMenu } from '../../hooks/chat/useMessageMenu'
 import { defineStyles } from '../../hooks/theme/defineStyles'
+import { hasBubble } from '../../lib/chat/messageRows'
 import { Avatar } from '../ui/Avatar'
 import { IconButton } from '../ui/IconButton'
 import { Pressable } from '../ui/Pressable'
@@ -23,6 +24,7 @@ import { SharedDilemma } from './SharedDilemma'
  * @param {boolean} props.isOwn
  * @param {boolean} props.startsGroup - The first of consecutive messages from one sender.
  * @param {boolean} props.endsGroup
+ * @param {boolean} props.showsName - The first of those messages that has room for the name.
  * @param {boolean} props.isHighlighted
  * @param {string | false} props.readState - Such as "Seen".
  */
@@ -31,6 +33,7 @@ export const MessageRow = memo(function MessageRow({
   isOwn,
   startsGroup,
   endsGroup,
+  showsName,
   isHighlighted,
   readState,
 }) {
@@ -39,7 +42,6 @@ export const MessageRow = memo(function MessageRow({
   const { isGroup } = use(ChatContext)
   const { reply, openMenu, accessibilityProps } = useMessageMenu(message, isOwn)
   const showsSender = isGroup && !isOwn
-  const hasBubble = !message.dilemmaId || Boolean(message.body || message.media || message.quote)
 
   return (
     <View style={startsGroup && styles.groupStart}>
@@ -56,18 +58,18 @@ export const MessageRow = memo(function MessageRow({
             )}
             <View style={[styles.content, isOwn && styles.ownContent]}>
               {Boolean(message.dilemmaId) && <SharedDilemma message={message} />}
-              {hasBubble && (
+              {hasBubble(message) && (
                 <MessageBubble
                   message={message}
                   isOwn={isOwn}
                   startsGroup={startsGroup}
-                  senderName={showsSender && startsGroup ? message.sender?.displayName : undefined}
+                  senderName={showsSender && showsName ? message.sender?.displayName : undefined}
                   accessibilityProps={accessibilityProps}
                 />
               )}
             </View>
             {/* A card's own controls take a screen reader's focus, so its actions need a button. */}
-            {!hasBubble && (
+            {!hasBubble(message) && (
               <IconButton
                 icon="ellipsis-vertical"
                 size={18}

@@ -1,7 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { useNoContactsState } from '../../hooks/chat/useNoContactsState'
 import { useRecipients } from '../../hooks/chat/useRecipients'
 import { useSelection } from '../../hooks/chat/useSelection'
 import { useSendDilemma } from '../../hooks/chat/useSendDilemma'
@@ -10,10 +9,9 @@ import { MAX_BODY_LENGTH } from '../../lib/chat/messagePayloads'
 import { Avatar } from '../ui/Avatar'
 import { ComposerBar } from '../ui/ComposerBar'
 import { KeyboardAvoidingContainer } from '../ui/KeyboardAvoidingContainer'
-import { PagedList } from '../ui/PagedList'
-import { RowSkeleton } from '../ui/RowSkeleton'
-import { RecipientSearch } from './RecipientSearch'
+import { RecipientList } from './RecipientList'
 import { SelectableRow } from './SelectableRow'
+import { SelectionChips } from './SelectionChips'
 
 const MAX_RECIPIENT_COUNT = 10
 
@@ -27,7 +25,6 @@ export function SendDilemmaForm({ dilemmaId }) {
   const { t } = useTranslation('chat')
   const [searchText, setSearchText] = useState('')
   const query = useRecipients(searchText)
-  const emptyState = useNoContactsState(searchText)
   const selection = useSelection({
     maxCount: MAX_RECIPIENT_COUNT,
     limitMessage: t('sendDilemma.limit', { count: MAX_RECIPIENT_COUNT }),
@@ -45,29 +42,24 @@ export function SendDilemmaForm({ dilemmaId }) {
 
   return (
     <KeyboardAvoidingContainer>
-      <RecipientSearch
-        selection={selection}
-        label={t('sendDilemma.search')}
-        value={searchText}
-        onChangeText={setSearchText}
-      />
-      <PagedList
-        grouped
+      <RecipientList
         query={query}
         renderItem={renderRecipient}
-        skeleton={<RowSkeleton />}
-        empty={emptyState}
+        searchLabel={t('sendDilemma.search')}
+        searchText={searchText}
+        onSearchTextChange={setSearchText}
       />
-      <NoteBar dilemmaId={dilemmaId} recipients={selection.selectedItems} />
+      <NoteBar dilemmaId={dilemmaId} selection={selection} />
     </KeyboardAvoidingContainer>
   )
 }
 
-function NoteBar({ dilemmaId, recipients }) {
+function NoteBar({ dilemmaId, selection }) {
   const { t } = useTranslation('chat')
   const goBack = useGoBack()
   const [text, setText] = useState('')
   const { sendDilemma, isSending } = useSendDilemma(dilemmaId, goBack)
+  const recipients = selection.selectedItems
 
   return (
     <ComposerBar
@@ -78,6 +70,7 @@ function NoteBar({ dilemmaId, recipients }) {
       placeholder={t('sendDilemma.note')}
       sendLabel={t('common:send')}
       maxCodePoints={MAX_BODY_LENGTH}
+      accessory={<SelectionChips selection={selection} />}
     />
   )
 }

@@ -53,7 +53,7 @@ export function useMessageWindow(conversation) {
   })
   const window = historyQuery.data ?? latestQuery.data
 
-  const pageMutation = useApiMutation({
+  const pageOptions = {
     request: (_api, { direction, sequence }) =>
       requestPage(direction === 'older' ? { before: sequence } : { after: sequence }),
     showsErrorToast: false,
@@ -68,7 +68,8 @@ export function useMessageWindow(conversation) {
         queryClient.invalidateQueries({ queryKey: historyKey })
       }
     },
-  })
+  }
+  const pageMutations = { older: useApiMutation(pageOptions), newer: useApiMutation(pageOptions) }
 
   const jumpMutation = useApiMutation({
     request: (_api, sequence) => requestPage({ around: sequence }),
@@ -80,13 +81,13 @@ export function useMessageWindow(conversation) {
   /** @param {'older' | 'newer'} direction */
   function loadPage(direction) {
     const hasMore = direction === 'older' ? window.hasOlder : window.hasNewer
-    if (!hasMore || pageMutation.isPending) return
+    if (!hasMore || pageMutations[direction].isPending) return
     if (!getHistory()) {
       queryClient.setQueryData(historyKey, omit(window, 'maxLength'))
       // A cached `latest` may be behind the server.
       queryClient.invalidateQueries({ queryKey: historyKey })
     }
-    pageMutation.mutate({ direction, sequence: getEdgeSequence(window, direction) })
+    pageMutations[direction].mutate({ direction, sequence: getEdgeSequence(window, direction) })
   }
 
   return {
@@ -95,7 +96,7 @@ export function useMessageWindow(conversation) {
     /** @type {import('../../lib/chat/messageWindow').MessageWindow | undefined} */
     window,
     loadPage,
-    failedDirection: pageMutation.isError ? pageMutation.variables.direction : null,
+    hasPageFailed: (direction) => pageMutations[direction].isError,
     loadAround: jumpMutation.mutate,
     discardHistory: () => queryClient.setQueryData(historyKey, null),
   }

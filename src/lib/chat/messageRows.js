@@ -4,6 +4,10 @@ const SEPARATOR_GAP_MS = 60 * 60 * 1000
 const getGapMs = (earlier, later) => Date.parse(later.createdAt) - Date.parse(earlier.createdAt)
 const getLocalDay = ({ createdAt }) => new Date(createdAt).toDateString()
 
+/** A dilemma card on its own has no bubble. */
+export const hasBubble = ({ dilemmaId, body, media, quote }) =>
+  !dilemmaId || Boolean(body || media || quote)
+
 /**
  * Converts an item of the offline queue to the shape of a message.
  *
@@ -39,6 +43,7 @@ export function convertQueuedItem(queuedItem, sender, messages) {
  */
 export function buildMessageRows(messages, { viewerId, hasOlder, firstUnreadSequence }) {
   const rows = []
+  let isGroupNamed = false
   messages.forEach((message, index) => {
     const previous = messages[index - 1]
     // A queued message and its stored copy share the key, so the row stays mounted once it is sent.
@@ -49,7 +54,8 @@ export function buildMessageRows(messages, { viewerId, hasOlder, firstUnreadSequ
       : !hasOlder
     if (needsSeparator)
       rows.push({ type: 'time', key: `time:${key}`, timestamp: message.createdAt })
-    if (message.sequence === firstUnreadSequence) rows.push({ type: 'unread', key: 'unread' })
+    if (previous && message.sequence === firstUnreadSequence)
+      rows.push({ type: 'unread', key: 'unread' })
 
     const previousRow = rows.at(-1)
     const continuesGroup =
@@ -57,6 +63,9 @@ export function buildMessageRows(messages, { viewerId, hasOlder, firstUnreadSequ
       previous.sender?.id === message.sender?.id &&
       getGapMs(previous, message) < GROUP_GAP_MS
     if (continuesGroup) previousRow.endsGroup = false
+    else isGroupNamed = false
+    const showsName = !isGroupNamed && message.status === 'visible' && hasBubble(message)
+    isGroupNamed ||= showsName
     rows.push({
       type: 'message',
       key,
@@ -64,6 +73,7 @@ export function buildMessageRows(messages, { viewerId, hasOlder, firstUnreadSequ
       isOwn: message.sender?.id === viewerId,
       startsGroup: !continuesGroup,
       endsGroup: true,
+      showsName,
     })
   })
   return rows

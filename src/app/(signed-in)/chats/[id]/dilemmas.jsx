@@ -47,7 +47,7 @@ export default function DilemmaPickerRoute() {
         )}
         skeleton={<RowSkeleton />}
         empty={{
-          icon: 'git-compare-outline',
+          icon: 'help-circle-outline',
           title: t('dilemmaPicker.emptyTitle'),
           message: t('dilemmaPicker.emptyMessage'),
           action: browseFeedAction,

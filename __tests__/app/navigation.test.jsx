@@ -21,7 +21,7 @@ test.each([
 test('a signed-out visitor to a private route sees Welcome', async () => {
   await renderApp('/saved', { account: null })
 
-  expect(screen).toHavePathname('/welcome')
+  expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen()
 })
 
 test('a signed-in user cannot open Sign-in', async () => {

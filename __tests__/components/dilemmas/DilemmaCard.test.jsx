@@ -103,6 +103,30 @@ test('picture options show their results on the pictures', async () => {
   expect(screen.getByRole('img', { name: 'Lisbon, 60%, your vote' })).toBeOnTheScreen()
 })
 
+test('photos that no option carries show in the pager', async () => {
+  const { media } = addOptionPhotos(buildDilemma())
+
+  await renderCard(buildDilemma({ media }))
+
+  expect(screen.getByText('1/2', { includeHiddenElements: true })).toBeOnTheScreen()
+})
+
+test('a video shows its player', async () => {
+  const video = {
+    id: 'video-1',
+    kind: 'video',
+    url: '/media/a.mp4',
+    thumbnailUrl: '/media/a.jpg',
+    width: 720,
+    height: 1280,
+    durationSec: 12,
+  }
+
+  await renderCard(buildDilemma({ media: [video] }))
+
+  expect(screen.getByRole('button', { name: /^Play/ })).toBeOnTheScreen()
+})
+
 test('a vote on a chat card credits the sender’s share link', async () => {
   await renderCard(buildDilemma({ voteCount: 37 }), { variant: 'chat', shareId: 'share-1' })
   expect(screen.getByText('37 votes · 22h left')).toBeOnTheScreen()

@@ -1,7 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query'
 import { fireEvent, screen } from '@testing-library/react-native'
-import { ScrollView } from 'react-native'
-import { getAnimatedStyle } from 'react-native-reanimated'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { DilemmaCard } from '../../../src/components/dilemmas/DilemmaCard'
 import { Feed } from '../../../src/components/dilemmas/Feed'
@@ -110,7 +109,7 @@ describe('a cell that is recycled for another dilemma', () => {
     expect(screen.getByRole('button', { name: 'Copenhagen' })).toBeEnabled()
   })
 
-  test('shows no bar of the previous one, even for a frame', async () => {
+  test('shows no bar of the previous one', async () => {
     const recycleCell = await renderCell(buildVotedDilemma({ counts: [6, 4] }))
     expect(listBarWidths()).toEqual(['60%', '40%'])
 
@@ -121,8 +120,9 @@ describe('a cell that is recycled for another dilemma', () => {
 
   function listBarWidths() {
     return screen.root
-      .findAll((node) => node.type === 'View' && node.props.jestAnimatedStyle)
-      .map((node) => getAnimatedStyle(node).width)
-      .filter((width) => typeof width === 'string')
+      .findAll((node) => node.type === 'View')
+      .map((node) => StyleSheet.flatten(node.props.style))
+      .filter((style) => style?.position === 'absolute' && typeof style.width === 'string')
+      .map((style) => style.width)
   }
 })

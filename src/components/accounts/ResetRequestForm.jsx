@@ -15,18 +15,23 @@ import { Button } from '../ui/Button'
  */
 export function ResetRequestForm({ initialEmail, onCodeSent }) {
   const { t } = useTranslation('accounts')
-  const { control, submit, isSubmitting, errorMessage } = useApiForm({
+  const { form, control, submit, isSubmitting, errorMessage } = useApiForm({
     schemaName: 'PasswordResetRequest',
     defaultValues: { email: initialEmail },
     request: (api, values) => api.requestPasswordReset(null, values),
     onSuccess: (_data, { email }) => onCodeSent(email.trim()),
   })
 
+  async function skipToCode() {
+    if (await form.trigger()) onCodeSent(form.getValues('email').trim())
+  }
+
   return (
     <AuthForm title={t('reset.requestTitle')} subtitle={t('reset.requestSubtitle')}>
       <EmailField control={control} returnKeyType="send" onSubmitEditing={submit} />
       <FormError message={errorMessage} />
       <Button label={t('reset.send')} loading={isSubmitting} onPress={submit} />
+      <Button variant="text" size="small" label={t('reset.haveCode')} onPress={skipToCode} />
     </AuthForm>
   )
 }

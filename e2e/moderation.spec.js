@@ -1,0 +1,116 @@
+import { getCard, makeUnique } from './support/dilemmas'
+import { expect, test } from './support/fixtures'
+import { findResetCode, reportTarget } from './support/moderation'
+
+const pressButton = (parent, name) => parent.getByRole('button', { name }).click()
+
+/** Returns the queue or log card that holds `text`, and scrolls its list until it is mounted. */
+async function findModerationCard(page, text) {
+  const card = page.getByRole('article').filter({ hasText: text })
+  await expect(async () => {
+    await page.getByRole('article').last().scrollIntoViewIfNeeded()
+    await expect(card).toBeVisible({ timeout: 250 })
+  }).toPass()
+  return card
+}
+
+async function reportOpenDilemma(page) {
+  await pressButton(page, 'More')
+  await pressButton(page, 'Report')
+  await pressButton(page, /Harassment/)
+  await page.getByLabel('Note (optional)').fill('This is about a classmate.')
+  await pressButton(page, 'Send report')
+  await expect(page.getByText('Thanks for telling us')).toBeVisible()
+}
+
+async function signIn(page, email, password) {
+  await page.getByLabel('Email').fill(email)
+  await page.getByLabel('Password', { exact: true }).fill(password)
+  await pressButton(page, /^Sign in$/)
+}
+
+test('a reported dilemma is hidden, and restored from the log', async ({ backend, openApp }) => {
+  const author = await backend.createUser()
+  const dilemma = await backend.createDilemma(author, { text: makeUnique('Rate my classmate') })
+  const reporterPage = await openApp(await backend.createUser(), `/dilemmas/${dilemma.id}`)
+  await reportOpenDilemma(reporterPage)
+  await pressButton(reporterPage, 'Done')
+  await expect(reporterPage).toHaveURL(`/dilemmas/${dilemma.id}`)
+
+  const moderatorPage = await openApp(await backend.signInTestAccount('moderator'), '/moderation')
+  const queueCard = await findModerationCard(moderatorPage, dilemma.text)
+  await expect(queueCard).toContainText('This is about a classmate.')
+  await pressButton(queueCard, 'Hide content')
+  await expect(moderatorPage.getByText('Content hidden')).toBeVisible()
+
+  const authorPage = await openApp(author, `/dilemmas/${dilemma.id}`)
+  await expect(authorPage.getByText(/Moderators hid this dilemma/)).toBeVisible()
+  const readerPage = await openApp(await backend.createUser(), `/dilemmas/${dilemma.id}`)
+  await expect(readerPage.getByText('This dilemma isn’t available')).toBeVisible()
+
+  await pressButton(moderatorPage, 'Moderation log')
+  const logCard = await findModerationCard(moderatorPage, dilemma.text)
+  await pressButton(logCard, 'Undo')
+  await expect(logCard).toContainText('Undone by @robin')
+  await readerPage.reload()
+  await expect(getCard(readerPage, dilemma)).toBeVisible()
+})
+
+test('a report ends with an offer to block', async ({ backend, openApp }) => {
+  const [author, reporter] = await Promise.all([backend.createUser(), backend.createUser()])
+  const dilemma = await backend.createDilemma(author)
+  const page = await openApp(reporter, `/dilemmas/${dilemma.id}`)
+  await reportOpenDilemma(page)
+
+  await pressButton(page, `Block @${author.handle}`)
+
+  await expect(getCard(page, dilemma)).toBeHidden()
+  const { data: blockedUsers } = await reporter.api.listBlockedUsers()
+  expect(blockedUsers.items.map(({ id }) => id)).toEqual([author.id])
+})
+
+test('a suspension shows the Suspended screen in an open app', async ({ backend, openApp }) => {
+  const user = await backend.createUser()
+  await reportTarget(backend, 'user', user.id)
+  const userPage = await openApp(user)
+  await expect(userPage.getByRole('tab', { name: 'For you' })).toBeVisible()
+
+  const moderatorPage = await openApp(await backend.signInTestAccount('moderator'), '/moderation')
+  await pressButton(await findModerationCard(moderatorPage, user.handle), 'Suspend user')
+  await moderatorPage.getByLabel('Reason').fill('You sent scam links.')
+  await pressButton(moderatorPage, /^Suspend$/)
+
+  await expect(moderatorPage.getByText('User suspended')).toBeVisible()
+  await expect(userPage.getByText('You sent scam links.')).toBeVisible()
+  await expect(userPage.getByText(user.supportEmail)).toBeVisible()
+})
+
+test('an emailed code resets a forgotten password', async ({ backend, openApp }) => {
+  const user = await backend.createUser()
+  const page = await openApp(null, '/sign-in')
+  await page.getByLabel('Email').fill(user.email)
+  await pressButton(page, 'Forgot password?')
+  await pressButton(page, 'Send code')
+  await expect.poll(() => findResetCode(backend, user)).toBeDefined()
+
+  await page.getByLabel('6-digit code').fill(await findResetCode(backend, user))
+  await page.getByLabel('New password', { exact: true }).fill('a brand new password')
+  await pressButton(page, 'Save and sign in')
+
+  await expect(page.getByRole('tab', { name: 'For you' })).toBeVisible()
+  await expect(user.api.getAccount()).rejects.toThrow('401')
+})
+
+test('a deleted account cannot sign in again', async ({ backend, openApp }) => {
+  const user = await backend.createUser()
+  const page = await openApp(user, '/settings/account')
+
+  await pressButton(page, 'Delete account')
+  await pressButton(page, 'Delete my account')
+  await pressButton(page, 'Delete for good')
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible()
+  await pressButton(page, /^Sign in$/)
+  await signIn(page, user.email, user.password)
+  await expect(page.getByText('That email and password don’t match.')).toBeVisible()
+})

@@ -1,0 +1,133 @@
+import { reportTarget, suspendUser } from '../support/moderation'
+import { defineScreenshots } from '../support/screenshots'
+
+const ALL_STATES = ['default', 'small', 'loading', 'error', 'offline']
+const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff I'
+const LONGEST_TEXT = 'You kept posting the same advertisement after we hid it. '
+  .repeat(9)
+  .slice(0, 500)
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click()
+const signInModerator = async (backend) => ({ user: await backend.signInTestAccount('moderator') })
+
+async function setUpReport(backend) {
+  const user = await backend.signInTestAccount()
+  const { data: feed } = await user.api.getFeed({ tab: 'for_you' })
+  const dilemma = feed.items.find(({ author }) => author.id !== user.id)
+  return { user, path: `/dilemmas/${dilemma.id}` }
+}
+
+function defineReportStep(name, buttonNames) {
+  defineScreenshots(name, {
+    setUp: setUpReport,
+    async interact(page) {
+      for (const buttonName of ['More', 'Report', ...buttonNames])
+        await pressButton(page, buttonName)
+    },
+  })
+}
+
+/** Serves a list's first page with no items. */
+const showEmptyList = (pathname) => ({
+  beforeLoad: (page) =>
+    page.route(`**${pathname}`, async (route) =>
+      route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
+    ),
+})
+
+defineScreenshots('moderation-queue', {
+  path: '/moderation',
+  setUp: signInModerator,
+  states: ALL_STATES,
+  requests: /^\/moderation/,
+})
+defineScreenshots('moderation-queue-spanish', {
+  path: '/moderation',
+  setUp: signInModerator,
+  states: ['small'],
+  appOptions: { locale: 'es-ES' },
+  interact: (page) =>
+    page.getByRole('button', { name: 'Ocultar' }).first().scrollIntoViewIfNeeded(),
+})
+defineScreenshots('moderation-queue-empty', {
+  path: '/moderation',
+  setUp: signInModerator,
+  states: ['default'],
+  appOptions: showEmptyList('/moderation/queue'),
+})
+defineScreenshots('moderation-suspend', {
+  path: '/moderation',
+  setUp: signInModerator,
+  interact: (page) => pressButton(page, 'Suspend user'),
+})
+defineScreenshots('moderation-queue-decided', {
+  path: '/moderation',
+  states: ['default'],
+  setUp: signInModerator,
+  async interact(page) {
+    await pressButton(page, 'Dismiss')
+    await page.getByText('Reports dismissed').waitFor()
+  },
+})
+defineScreenshots('moderation-queue-longest', {
+  path: '/moderation',
+  states: ['small'],
+  async setUp(backend) {
+    const author = await backend.createUser({ displayName: LONGEST_NAME, handle: 'W'.repeat(20) })
+    await author.api.updateAccount(null, { bio: LONGEST_TEXT.slice(0, 160) })
+    await reportTarget(backend, 'user', author.id, { reason: 'underage', note: LONGEST_TEXT })
+    await reportTarget(backend, 'user', author.id, { reason: 'harassment' })
+    return signInModerator(backend)
+  },
+})
+defineScreenshots('moderation-log', {
+  path: '/moderation/log',
+  setUp: signInModerator,
+  states: ALL_STATES,
+  requests: /^\/moderation/,
+})
+defineScreenshots('moderation-log-empty', {
+  path: '/moderation/log',
+  setUp: signInModerator,
+  states: ['default'],
+  appOptions: showEmptyList('/moderation/actions'),
+})
+
+defineReportStep('report-reason', [])
+defineReportStep('report-note', [/Harassment/])
+defineReportStep('report-sent', [/Harassment/, 'Send report'])
+
+defineScreenshots('suspended', {
+  path: '/',
+  states: ['default', 'small', 'loading', 'error'],
+  requests: /^\/account\/status/,
+  async setUp(backend) {
+    const user = await backend.createUser()
+    await suspendUser(backend, user, 'You kept posting the same advertisement after we hid it.')
+    return { user }
+  },
+})
+defineScreenshots('guidelines', { path: '/guidelines' })
+defineScreenshots('guidelines-end', {
+  path: '/guidelines',
+  states: ['default'],
+  interact: (page) => page.getByText('Contact support').scrollIntoViewIfNeeded(),
+})
+
+defineScreenshots('forgot-password', { path: '/forgot-password', setUp: () => ({ user: null }) })
+defineScreenshots('forgot-password-code', {
+  path: '/forgot-password?email=nina@example.com',
+  setUp: () => ({ user: null }),
+  async interact(page) {
+    await pressButton(page, 'I already have a code')
+    await page.getByLabel('6-digit code').fill('123456')
+    await page.getByLabel('New password', { exact: true }).fill('a brand new password')
+    await pressButton(page, 'Save and sign in')
+  },
+})
+defineScreenshots('change-password', { path: '/settings/password' })
+defineScreenshots('delete-account', { path: '/settings/delete-account' })
+defineScreenshots('delete-account-confirmation', {
+  path: '/settings/delete-account',
+  interact: (page) => pressButton(page, 'Delete my account'),
+})

@@ -38,16 +38,32 @@ function setUpDilemma({
     await castVotes(backend, dilemma, counts)
     const user = viewer === 'author' ? author : await backend.createUser()
     if (viewer === 'voter') await backend.castVote(user, dilemma)
-    await prepare?.(author, dilemma)
+    await prepare?.(author, dilemma, backend)
     return { user, dilemma, path: `/dilemmas/${dilemma.id}` }
   }
 }
 
 const setUpNewUser = async (backend) => ({ user: await backend.createUser() })
 const closeDilemma = (author, { id }) => author.api.closeDilemma({ id })
+async function hideDilemma(_author, { id }, backend) {
+  const target = { targetKind: 'dilemma', targetId: id }
+  await (await backend.createUser()).api.post('/reports', { ...target, reason: 'spam' })
+  await (
+    await backend.signInTestAccount('moderator')
+  ).api.post('/moderation/actions', { ...target, action: 'hide' })
+}
 const openFollowing = (page) => page.getByRole('tab', { name: 'Following' }).click()
 
 defineScreenshots('feed', { path: '/', states: ALL_STATES })
+defineScreenshots('feed-voted', {
+  path: '/',
+  setUp: setUpNewUser,
+  async interact(page) {
+    await page.getByRole('button', { name: 'Rust', exact: true }).click()
+    await page.getByRole('img', { name: /^Rust, .*your vote/ }).waitFor()
+  },
+  states: ['default'],
+})
 defineScreenshots('feed-spanish', { path: '/', appOptions: { locale: 'es-ES' } })
 defineScreenshots('feed-following-empty', {
   path: '/',
@@ -125,6 +141,10 @@ defineScreenshots('dilemma-outcome-sheet', {
     await pressButton('Share your decision')(page)
     await page.getByRole('radio', { name: 'Lisbon' }).click()
   },
+})
+defineScreenshots('dilemma-hidden', {
+  setUp: setUpDilemma({ viewer: 'author', counts: [1, 1], prepare: hideDilemma }),
+  states: ['default'],
 })
 defineScreenshots('dilemma-not-found', {
   path: '/dilemmas/00000000-0000-4000-8000-000000000000',

@@ -112,10 +112,13 @@ describe('a cell that is recycled for another dilemma', () => {
   test('shows no bar of the previous one', async () => {
     const recycleCell = await renderCell(buildVotedDilemma({ counts: [6, 4] }))
     expect(listBarWidths()).toEqual(['60%', '40%'])
+    const previousBar = screen.getByRole('img', { name: /^Lisbon/ })
 
     await recycleCell(buildDilemma())
 
     expect(listBarWidths()).toEqual(['0%', '0%'])
+    // A reused view would animate from the previous width.
+    expect(previousBar).not.toBeOnTheScreen()
   })
 
   function listBarWidths() {

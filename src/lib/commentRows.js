@@ -3,6 +3,9 @@ import keyBy from 'lodash/keyBy'
 import sortBy from 'lodash/sortBy'
 import uniqBy from 'lodash/uniqBy'
 
+// The server stops counting a thread's replies here.
+const MAX_REPLY_COUNT = 100
+
 const toCommentRow = (comment) => ({ id: comment.id, type: 'comment', comment })
 const toQueuedRow = (item, isReply) => ({ id: item.id, type: 'queued', item, isReply })
 
@@ -10,10 +13,11 @@ function buildThreadRows(thread, { extraReplies = [], queuedReplies = [], replie
   const replies = sortBy(uniqBy([...(thread.replies ?? []), ...extraReplies], 'id'), (reply) =>
     Date.parse(reply.createdAt),
   )
-  const remainingCount = thread.replyCount - replies.length
+  const isCountExact = thread.replyCount < MAX_REPLY_COUNT && thread.replyCount > replies.length
+  const remainingCount = isCountExact ? thread.replyCount - replies.length : null
   const childRows = [
     ...replies.map(toCommentRow),
-    ...(repliesCursor && remainingCount > 0
+    ...(repliesCursor
       ? [{ id: `more:${thread.id}`, type: 'more', thread, cursor: repliesCursor, remainingCount }]
       : []),
     ...queuedReplies.map((item) => toQueuedRow(item, true)),

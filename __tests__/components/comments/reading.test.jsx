@@ -68,6 +68,12 @@ test('more replies load after the preview', async () => {
   expect(screen.queryByRole('button', { name: /more repl/ })).toBeNull()
 })
 
+test('a thread too long to count offers more replies without a number', async () => {
+  await renderComments([buildDilemmaThread({ replyCount: 100, repliesCursor: 'next' })])
+
+  expect(screen.getByRole('button', { name: 'Show more replies' })).toBeOnTheScreen()
+})
+
 test('a linked reply shows with its thread, though neither is on the first page', async () => {
   const thread = buildDilemmaThread({ text: 'linked thread', replyCount: 1 })
   const comment = buildComment({ parentId: thread.id, text: 'linked reply' })
@@ -77,6 +83,15 @@ test('a linked reply shows with its thread, though neither is on the first page'
 
   expect(screen.getByText('linked thread')).toBeOnTheScreen()
   expect(screen.getByText('linked reply')).toBeOnTheScreen()
+})
+
+test('a link to a deleted comment says so, above the other comments', async () => {
+  network.on('getComment', apiError(404, 'not_found'))
+
+  await renderComments([buildDilemmaThread()], { focusedCommentId: 'deleted' })
+
+  expect(screen.getByText('That comment is no longer available.')).toBeOnTheScreen()
+  expect(screen.getByText('May is perfect there')).toBeOnTheScreen()
 })
 
 test('deleting a comment with replies leaves a placeholder', async () => {

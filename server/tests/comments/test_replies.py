@@ -67,6 +67,14 @@ async def test_replies_continue_oldest_first_after_the_preview(
     assert len(long_list_queries) == len(empty_list_queries)
 
 
+async def test_reply_count_stops_at_100(bob, dilemma, parent):
+    await post_comment(bob, dilemma, "Coffee")
+    for _ in range(101):
+        await post_comment(bob, dilemma, parent=parent)
+
+    assert [thread["replyCount"] for thread in await list_comments(bob, dilemma)] == [100, 0]
+
+
 async def test_parent_on_another_dilemma_returns_404(asker, bob, parent):
     response = await request_comment(bob, await create_dilemma(asker), parent=parent)
 

@@ -9,6 +9,7 @@ from tossup.models.comments import CommentState
 from tossup.users.summaries import UserSummary
 
 MAX_TEXT_LENGTH = 500
+MAX_REPLY_COUNT = 100
 
 
 class CommentCreate(Schema):
@@ -37,7 +38,7 @@ class CommentView(Schema):
 class CommentThread(CommentView):
     """A top-level comment and its first replies."""
 
-    reply_count: int
+    reply_count: int = Field(description=f"At most {MAX_REPLY_COUNT}.")
     replies: list[CommentView]
     replies_cursor: str | None
     """The `cursor` of the replies after those in `replies`."""

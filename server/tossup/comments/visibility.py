@@ -3,7 +3,18 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, bindparam, func, or_, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    and_,
+    bindparam,
+    func,
+    literal_column,
+    or_,
+    select,
+    true,
+)
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
@@ -13,6 +24,7 @@ from tossup.access.predicates import (
     is_comment_visible,
     is_dilemma_visible,
 )
+from tossup.comments.schemas import MAX_REPLY_COUNT
 from tossup.core.context import Context
 from tossup.core.errors import NotFoundError
 from tossup.core.sql import AnySelect, inline_constant
@@ -29,23 +41,30 @@ def _is_readable(comment: type[Comment], author: type[User]) -> ColumnElement[bo
     return or_(is_comment_visible(comment, author), is_own_hidden_comment)
 
 
-def _select_from_readable_replies(column: Any) -> Select[Any]:
+def _select_readable_replies(row_count: int) -> Select[bool]:
+    """Select one row per reply to the enclosing statement's comment, up to `row_count`."""
     reply, reply_author = aliased(Comment), aliased(User)
     return (
-        select(column)
+        select(true())
         .join_from(reply, reply_author, col(reply_author.id) == col(reply.author_id))
         .where(col(reply.parent_id) == col(Comment.id), _is_readable(reply, reply_author))
+        .correlate(Comment)
+        .limit(literal_column(str(row_count), Integer))
     )
 
 
 IS_READABLE = _is_readable(Comment, User)
 """The viewer gets the text: the comment is visible, or it is their own hidden one."""
 
-REPLY_COUNT = _select_from_readable_replies(func.count()).scalar_subquery()
+REPLY_COUNT = (
+    select(func.count())
+    .select_from(_select_readable_replies(MAX_REPLY_COUNT).subquery())
+    .scalar_subquery()
+)
 
 IS_THREAD_LISTED = and_(
     ~is_blocked_for_viewer(col(Comment.author_id)),
-    or_(IS_READABLE, _select_from_readable_replies(true()).limit(1).scalar_subquery()),
+    or_(IS_READABLE, _select_readable_replies(1).scalar_subquery()),
 )
 """An unreadable comment stays as a placeholder for its replies. A block removes the thread."""
 

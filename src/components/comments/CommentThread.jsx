@@ -9,6 +9,7 @@ import { BottomInsetAppliedContext } from '../../hooks/theme/useBottomInset'
 import { Card } from '../ui/Card'
 import { EmptyState } from '../ui/EmptyState'
 import { KeyboardAvoidingContainer } from '../ui/KeyboardAvoidingContainer'
+import { Notice } from '../ui/Notice'
 import { PagedList } from '../ui/PagedList'
 import { RowSkeleton } from '../ui/RowSkeleton'
 import { ScrollContainer } from '../ui/ScrollContainer'
@@ -46,7 +47,10 @@ function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
   const listRef = useRef(null)
   const composerRef = useRef(null)
   const [sentItemId, setSentItemId] = useState(null)
-  const { rows, query, isFocusedCommentLoaded } = useComments(dilemmaId, focusedCommentId)
+  const { rows, query, isFocusedCommentLoaded, isFocusedCommentGone } = useComments(
+    dilemmaId,
+    focusedCommentId,
+  )
   const items = useMemo(() => (rows.length > 0 ? [TITLE_ROW, ...rows] : rows), [rows])
   useScrollToRow(listRef, items, sentItemId ?? (isFocusedCommentLoaded ? focusedCommentId : null))
 
@@ -79,7 +83,12 @@ function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
           renderItem={renderRow}
           getItemType={getRowType}
           keyboardDismissMode="interactive"
-          header={header}
+          header={
+            <>
+              {isFocusedCommentGone && <Notice tone="aura" text={t('gone')} />}
+              {header}
+            </>
+          }
           skeleton={<RowSkeleton rowCount={3} />}
           empty={
             <Card padded={false}>

@@ -9,7 +9,7 @@ import { CommentAction, CommentLayout } from './CommentLayout'
 
 /**
  * @param {object} props
- * @param {{ thread: object, cursor: string, remainingCount: number }} props.row
+ * @param {{ thread: object, cursor: string, remainingCount: number | null }} props.row
  */
 export function MoreRepliesRow({ row }) {
   const { t } = useTranslation('comments')
@@ -26,7 +26,11 @@ export function MoreRepliesRow({ row }) {
     >
       <CommentAction
         color="primary"
-        label={t('moreReplies', { count: row.remainingCount })}
+        label={
+          row.remainingCount
+            ? t('moreReplies', { count: row.remainingCount })
+            : t('moreRepliesUncounted')
+        }
         disabled={isLoading}
         onPress={() => mutate(row)}
         style={styles.action}

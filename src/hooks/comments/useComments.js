@@ -30,7 +30,7 @@ export function useComments(dilemmaId, focusedCommentId) {
     queryFn: skipToken,
     initialData: NO_EXTRAS,
   })
-  const { data: focusedComments } = useApiQuery({
+  const focusedQuery = useApiQuery({
     ...SCREEN_LIFETIME,
     queryKey: commentKeys.focused(focusedCommentId),
     enabled: Boolean(focusedCommentId),
@@ -39,6 +39,8 @@ export function useComments(dilemmaId, focusedCommentId) {
       return { data: [data.thread, data.comment] }
     },
   })
+  const isFocusedCommentGone = focusedQuery.error?.status === 404
+  const focusedComments = isFocusedCommentGone ? undefined : focusedQuery.data
 
   const rows = useMemo(
     () =>
@@ -58,5 +60,10 @@ export function useComments(dilemmaId, focusedCommentId) {
     if (!isInvalidated && !error) queryClient.setQueryData(commentKeys.extras(dilemmaId), NO_EXTRAS)
   }
 
-  return { rows, query: { ...query, refresh }, isFocusedCommentLoaded: Boolean(focusedComments) }
+  return {
+    rows,
+    query: { ...query, refresh },
+    isFocusedCommentLoaded: Boolean(focusedComments),
+    isFocusedCommentGone,
+  }
 }

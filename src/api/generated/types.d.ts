@@ -365,6 +365,7 @@ declare namespace Components {
             createdAt: string; // date-time
             /**
              * Replycount
+             * At most 100.
              */
             replyCount: number;
             /**

@@ -26,7 +26,7 @@ test('acceptance check 5: insights threshold', async ({ backend, openApp }) => {
   await page.getByRole('button', { name: /^Insights/ }).click()
 
   await expect(page.getByText('Median time to vote')).toBeVisible()
-  await expect(page.getByText('Votes per hour')).toBeVisible()
+  await expect(page.getByRole('heading', { name: /^Votes per/ })).toBeVisible()
   await expect(page.getByText('19 of 20 votes')).toBeVisible()
   await expect(page.getByText(/Average age|% women/)).toHaveCount(0)
 

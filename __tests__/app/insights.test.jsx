@@ -72,13 +72,14 @@ test.each([
 })
 
 test.each([
-  [5, '5 m to 10 m: 12 votes, 144 an hour'],
-  [60, '1 h to 2 h: 12 votes'],
-  [720, '12 h to 1 d: 12 votes, 1 an hour'],
-])('the chart describes its busiest bar of %i minutes', async (bucketMinutes, expectedText) => {
+  [5, 'Votes per 5 minutes', '5–10 min'],
+  [60, 'Votes per hour', '1–2 h'],
+  [720, 'Votes per 12 hours', '12–24 h'],
+])('a chart with bars of %i minutes is titled "%s"', async (bucketMinutes, title, range) => {
   await renderInsights({ insights: { histogram: { bucketMinutes, voteCounts: [4, 12, 3, 0] } } })
 
-  expect(screen.getByText(expectedText)).toBeOnTheScreen()
+  expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen()
+  expect(screen.getByText(`Busiest: ${range} after posting · 12 votes`)).toBeOnTheScreen()
 })
 
 test('touching the chart describes the bar under the finger', async () => {
@@ -88,7 +89,7 @@ test('touching the chart describes the bar under the finger', async () => {
   fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 400 } } })
   fireEvent(plot, 'responderStart', { nativeEvent: { locationX: 50 } })
 
-  expect(screen.getByText('First 1 h: 4 votes')).toBeOnTheScreen()
+  expect(screen.getByText('0–1 h after posting · 4 votes')).toBeOnTheScreen()
 })
 
 test('without votes it offers to share the link', async () => {

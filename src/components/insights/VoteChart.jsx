@@ -5,7 +5,7 @@ import { View } from 'react-native'
 
 import { spacing } from '../../constants/theme'
 import { defineStyles } from '../../hooks/theme/defineStyles'
-import { formatCount, formatDuration } from '../../lib/formatters'
+import { formatCount } from '../../lib/formatters'
 import { Card } from '../ui/Card'
 import { Text } from '../ui/Text'
 
@@ -13,18 +13,11 @@ const MAX_BAR_HEIGHT = 124
 const MIN_BAR_HEIGHT = 3
 const HOUR_MINUTES = 60
 
-const formatMinutes = (minutes) => formatDuration(minutes * 60)
-
-/** A bucket that is not one hour long also states its hourly rate. */
-function describeBucket(t, { bucketMinutes, voteCounts }, index) {
-  const count = voteCounts[index]
-  const votes = t('common:voteCount', { count })
-  const rate = Math.round((count * HOUR_MINUTES * 10) / bucketMinutes) / 10
-  return t(index === 0 ? 'chart.firstBucket' : 'chart.laterBucket', {
-    votes: bucketMinutes !== HOUR_MINUTES && count > 0 ? t('chart.rate', { votes, rate }) : votes,
-    start: formatMinutes(index * bucketMinutes),
-    end: formatMinutes((index + 1) * bucketMinutes),
-  })
+/** Returns the length of one bar, in the unit that the whole chart uses. */
+function getBucketLength(bucketMinutes) {
+  return bucketMinutes < HOUR_MINUTES
+    ? { unit: 'minutes', length: bucketMinutes }
+    : { unit: 'hours', length: bucketMinutes / HOUR_MINUTES }
 }
 
 /**
@@ -40,7 +33,7 @@ export function VoteChart({ histogram }) {
   const [touchedFraction, setTouchedFraction] = useState(null)
   const { bucketMinutes, voteCounts } = histogram
   const peakCount = Math.max(1, ...voteCounts)
-  const totalMinutes = bucketMinutes * voteCounts.length
+  const { unit, length } = getBucketLength(bucketMinutes)
   const selectedIndex = clamp(
     touchedFraction === null
       ? voteCounts.indexOf(peakCount)
@@ -50,14 +43,27 @@ export function VoteChart({ histogram }) {
   )
   const handleTouch = ({ nativeEvent }) => setTouchedFraction(nativeEvent.locationX / plotWidth)
 
+  const formatOffset = (barCount) => t(`chart.offset.${unit}`, { value: barCount * length })
+  const axisLabelsByAlignment = {
+    left: t('chart.start'),
+    center: formatOffset(voteCounts.length / 2),
+    right: formatOffset(voteCounts.length),
+  }
+  const describeBar = (index) =>
+    t(voteCounts[index] === peakCount ? 'chart.busiestBar' : 'chart.bar', {
+      start: index * length,
+      end: formatOffset(index + 1),
+      votes: t('common:voteCount', { count: voteCounts[index] }),
+    })
+
   return (
     <Card contentStyle={styles.card}>
       <View>
         <Text role="heading" variant="subheading">
-          {t('chart.title')}
+          {t(`chart.title.${unit}`, { count: length })}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {describeBucket(t, histogram, selectedIndex)}
+          {describeBar(selectedIndex)}
         </Text>
       </View>
       <View
@@ -73,7 +79,7 @@ export function VoteChart({ histogram }) {
             key={index}
             accessible
             role="img"
-            aria-label={describeBucket(t, histogram, index)}
+            aria-label={describeBar(index)}
             style={styles.column}
           >
             {index === selectedIndex && (
@@ -93,19 +99,17 @@ export function VoteChart({ histogram }) {
         ))}
       </View>
       <View aria-hidden style={styles.axis}>
-        {[t('chart.start'), formatMinutes(totalMinutes / 2), formatMinutes(totalMinutes)].map(
-          (label, index) => (
-            <Text
-              key={label}
-              variant="caption"
-              color="textSecondary"
-              align={['left', 'center', 'right'][index]}
-              style={styles.axisLabel}
-            >
-              {label}
-            </Text>
-          ),
-        )}
+        {Object.entries(axisLabelsByAlignment).map(([align, label]) => (
+          <Text
+            key={align}
+            variant="caption"
+            color="textSecondary"
+            align={align}
+            style={styles.axisLabel}
+          >
+            {label}
+          </Text>
+        ))}
       </View>
     </Card>
   )

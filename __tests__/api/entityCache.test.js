@@ -44,18 +44,18 @@ test('updateCachedEntity leaves an invalidated query invalidated', async () => {
 })
 
 describe('while a mounted query is fetching', () => {
-  let fetching
-
-  beforeEach(() => {
+  function startFetch() {
     const observer = new QueryObserver(queryClient, {
       queryKey: ['detail'],
       queryFn: async () => first,
     })
     observer.subscribe(() => {})
-    fetching = observer.refetch()
-  })
+    return observer.refetch()
+  }
 
   test('the response overwrites no update', async () => {
+    const fetching = startFetch()
+
     updateCachedEntity(queryClient, 'first', { voteCount: 5 })
     updateCachedEntity(queryClient, 'first', { isSaved: true })
     await fetching
@@ -64,6 +64,8 @@ describe('while a mounted query is fetching', () => {
   })
 
   test('cancelling the fetch reverts no update', async () => {
+    startFetch()
+
     updateCachedEntity(queryClient, 'first', { voteCount: 5 })
     await queryClient.cancelQueries()
 

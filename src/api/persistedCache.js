@@ -11,7 +11,7 @@ import { truncatePages } from '../lib/pages'
 import { CACHE_MAX_AGE_MS, RETAINED_PAGE_COUNT } from './queryClient'
 
 /** Increment when a cached response or query key changes shape. Older caches are discarded. */
-export const CACHE_VERSION = '1'
+const CACHE_VERSION = '1'
 export const MAX_PERSISTED_QUERY_COUNT = 60
 /** Android's AsyncStorage cannot read a value above 2 MB, and a UTF-16 unit takes up to 3 bytes. */
 export const MAX_PERSISTED_LENGTH = 650_000

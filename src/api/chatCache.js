@@ -1,7 +1,26 @@
-import { applyMessages, hasGapBefore, refreshSummary } from '../lib/chat/messageWindow'
+import {
+  applyMessages,
+  createWindow,
+  hasGapBefore,
+  refreshSummary,
+} from '../lib/chat/messageWindow'
 import { flattenPages } from '../lib/pages'
 import { updateCachedQueries } from './entityCache'
 import { chatKeys } from './queryKeys/chat'
+
+export const MESSAGE_PAGE_SIZE = 40
+
+/** Returns the options of the query for a conversation's newest messages. */
+export function createLatestMessagesOptions(api, id) {
+  return {
+    queryKey: chatKeys.latestMessages(id),
+    async queryFn() {
+      const { data: page } = await api.listMessages({ id, limit: MESSAGE_PAGE_SIZE })
+      return createWindow(page, { maxLength: MESSAGE_PAGE_SIZE })
+    },
+    staleTime: 0,
+  }
+}
 
 /** Applies `update` to every cached conversation, in the lists and on its own. */
 export function updateCachedConversations(queryClient, update) {

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native'
 
-import { MESSAGE_PAGE_SIZE } from '../../../src/hooks/chat/useMessageWindow'
-import { renderChat, scrollToRow, sendText, serveMessages } from '../../support/chat'
+import { MESSAGE_PAGE_SIZE } from '../../../src/api/chatCache'
+import { chatKeys } from '../../../src/api/queryKeys/chat'
+import {
+  renderChat,
+  renderWithChatEffects,
+  scrollToRow,
+  sendText,
+  serveMessages,
+} from '../../support/chat'
 import {
   buildConversation,
   buildDeletedMessage,
@@ -13,8 +20,10 @@ import {
   mara,
 } from '../../support/factories/chat'
 import { finishAnimations, pressByRole } from '../../support/interactions'
-import { apiError, network } from '../../support/network'
+import { apiError, buildPage, network } from '../../support/network'
+import { killApp } from '../../support/render'
 import { socket } from '../../support/socket'
+import { advanceTime } from '../../support/time'
 
 const listPositions = (name) =>
   network.requests('listMessages').flatMap(({ params }) => params[name] ?? [])
@@ -115,6 +124,21 @@ test('a reconnection catches up on older pages too', async () => {
 
   expect(network.requests('listMessageChanges').at(-1).params.afterVersion).toBe(100)
   expect(screen.getByText('Message deleted')).toBeOnTheScreen()
+})
+
+test('a message deleted while the app was closed leaves the cache of a closed chat', async () => {
+  await renderChat(buildMessages(1))
+  await advanceTime(2000)
+  await killApp()
+  const lastMessage = buildDeletedMessage(buildMessage(1))
+  serveMessages([lastMessage])
+  network.on('listConversations', buildPage([buildConversation({ lastMessage, version: 2 })]))
+
+  const { queryClient } = await renderWithChatEffects(null)
+
+  expect(queryClient.getQueryData(chatKeys.latestMessages(CONVERSATION_ID)).messages).toEqual([
+    lastMessage,
+  ])
 })
 
 test('an older page that fails to load offers Retry', async () => {

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { fireEvent, screen } from '@testing-library/react-native'
 
+import { MESSAGE_PAGE_SIZE } from '../../../src/api/chatCache'
 import { getCacheStorageKey } from '../../../src/api/persistedCache'
-import { MESSAGE_PAGE_SIZE } from '../../../src/hooks/chat/useMessageWindow'
 import { getInput, renderChat, scrollToRow } from '../../support/chat'
 import { buildMessage, buildMessages, mara, viewer } from '../../support/factories/chat'
 import { finishAnimations } from '../../support/interactions'
@@ -34,7 +34,8 @@ test('typing re-renders only the input', async () => {
   fireEvent.changeText(getInput(), 'Hello')
   await finishAnimations()
 
-  expect(listRenderedTexts()).toEqual([expect.stringMatching(/^Hello/)])
+  expect(getInput()).toHaveDisplayValue('Hello')
+  expect(listRenderedTexts()).toEqual([])
 })
 
 test('a reaction re-renders one message', async () => {

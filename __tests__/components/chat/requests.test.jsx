@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import RequestsRoute from '../../../src/app/(signed-in)/requests'
 import { renderChat, renderWithChatEffects } from '../../support/chat'
+import { pressSheetButton } from '../../support/confirmation'
 import {
   buildConversation,
   buildGroup,
@@ -10,7 +11,7 @@ import {
   june,
 } from '../../support/factories/chat'
 import { buildDilemma } from '../../support/factories/dilemmas'
-import { finishAnimations, pressByRole } from '../../support/interactions'
+import { pressByRole } from '../../support/interactions'
 import { buildPage, network } from '../../support/network'
 
 const request = buildConversation({ state: 'request' })
@@ -19,11 +20,6 @@ async function renderRequests(conversation = request) {
   network.on('listConversations', buildPage([conversation]))
   await renderWithChatEffects(<RequestsRoute />)
   network.on('listConversations', buildPage([]))
-}
-
-async function confirmInSheet(name) {
-  await userEvent.press(screen.getAllByRole('button', { name }).at(-1))
-  await finishAnimations()
 }
 
 test('Accept removes the request and offers to open the chat', async () => {
@@ -54,7 +50,7 @@ test('Block on a group invitation blocks its owner and leaves', async () => {
   await renderRequests(buildGroup({ state: 'request', ownerId: june.id }))
 
   await pressByRole('button', 'Block')
-  await confirmInSheet('Block')
+  await pressSheetButton('Block')
 
   expect(network.requests('blockUser')[0].params).toEqual({ handle: 'june' })
   expect(network.requests('leaveConversation')).toHaveLength(1)

@@ -7,6 +7,7 @@ import {
   sendText,
   serveMessages,
 } from '../../support/chat'
+import { pressSheetButton } from '../../support/confirmation'
 import { setOnline } from '../../support/device'
 import {
   buildConversation,
@@ -116,8 +117,7 @@ test('a message to a chat that is gone stays until it is discarded', async () =>
   expect(screen.getByRole('button', { name: 'Copy text: Hello' })).toBeOnTheScreen()
 
   await pressByRole('button', 'Discard')
-  await userEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1))
-  await finishAnimations()
+  await pressSheetButton('Discard')
 
   expect(screen.queryByText('Hello')).toBeNull()
 })

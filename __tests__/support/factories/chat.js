@@ -25,6 +25,7 @@ export function buildConversation(overrides) {
     lastMessage: buildMessage(1),
     lastReadSequence: 0,
     unreadCount: 0,
+    version: 0,
     lastActivityAt: new Date(Date.now() - 60_000).toISOString(),
     ...overrides,
   }

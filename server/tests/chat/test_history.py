@@ -76,6 +76,14 @@ async def test_changes_hold_new_messages_deletions_and_reactions(ben, chat, ana_
     assert (await get_changes(ben, chat, changes["version"]))["items"] == []
 
 
+async def test_listed_version_rises_with_a_deletion(ben, chat, ana_socket):
+    deleted = await delete_message(ana_socket, await send_message(ana_socket, chat))
+
+    [conversation] = await ben.list_items("/conversations")
+
+    assert conversation["version"] == deleted["version"] == 2
+
+
 async def test_too_many_changes_are_reported_as_incomplete(ben, chat, ana_socket, monkeypatch):
     monkeypatch.setattr(message_queries, "MAX_CHANGE_COUNT", 1)
     await send_message(ana_socket, chat)

@@ -85,6 +85,7 @@ _SELECT_CONVERSATIONS = (
         col(Conversation.id),
         col(Conversation.kind),
         col(Conversation.name),
+        col(Conversation.last_version).label("version"),
         select(col(_owner.id))
         .where(col(_owner.id) == col(Conversation.owner_id), is_user_visible(_owner))
         .label("owner_id"),

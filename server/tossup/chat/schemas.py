@@ -100,6 +100,7 @@ class ConversationDetail(Schema):
     last_read_sequence: int
     unread_count: int = Field(description="At most 100.")
     last_activity_at: datetime
+    version: int = Field(description="Rises with each message and each change to one.")
 
 
 class ConversationCounts(Schema):

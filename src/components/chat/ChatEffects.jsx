@@ -11,6 +11,7 @@ import {
   updateMember,
 } from '../../api/chatCache'
 import { chatKeys } from '../../api/queryKeys/chat'
+import { useCachedChatSync } from '../../hooks/chat/useCachedChatSync'
 import { useSession } from '../../hooks/session/useSession'
 import { useSocket } from '../../hooks/socket/useSocket'
 import { useSocketConnect } from '../../hooks/socket/useSocketConnect'
@@ -24,6 +25,7 @@ export function ChatEffects() {
   const queryClient = useQueryClient()
   const socket = useSocket()
   const { accountId } = useSession()
+  useCachedChatSync()
 
   const refreshCounts = useMemo(
     () =>

@@ -1,13 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query'
 import omit from 'lodash/omit'
 
+import { createLatestMessagesOptions, MESSAGE_PAGE_SIZE } from '../../api/chatCache'
 import { chatKeys } from '../../api/queryKeys/chat'
 import { countHiddenMembers } from '../../lib/chat/conversations'
 import { applyMessages, createWindow, extendWindow } from '../../lib/chat/messageWindow'
 import { useApi } from '../api/useApi'
 import { useApiMutation } from '../api/useApiMutation'
-
-export const MESSAGE_PAGE_SIZE = 40
 
 const getEdgeSequence = (window, direction) =>
   window.messages.at(direction === 'older' ? 0 : -1)?.sequence
@@ -28,11 +27,7 @@ export function useMessageWindow(conversation) {
   const getHistory = () => queryClient.getQueryData(historyKey)
   const requestPage = (position) => api.listMessages({ id, limit: MESSAGE_PAGE_SIZE, ...position })
 
-  const latestQuery = useQuery({
-    queryKey: chatKeys.latestMessages(id),
-    queryFn: async () => createWindow((await requestPage()).data, { maxLength: MESSAGE_PAGE_SIZE }),
-    staleTime: 0,
-  })
+  const latestQuery = useQuery(createLatestMessagesOptions(api, id))
 
   const historyQuery = useQuery({
     queryKey: historyKey,

@@ -559,6 +559,11 @@ declare namespace Components {
              * Lastactivityat
              */
             lastActivityAt: string; // date-time
+            /**
+             * Version
+             * Rises with each message and each change to one.
+             */
+            version: number;
         }
         /**
          * ConversationKind

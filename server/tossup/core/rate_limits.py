@@ -12,6 +12,7 @@ from slowapi import Limiter
 from slowapi.util import get_remote_address
 
 from tossup.core.errors import RateLimitedError
+from tossup.core.rate_limit_storage import STORAGE_URI
 
 
 @dataclass(frozen=True)
@@ -29,7 +30,7 @@ class RateLimiter:
         self._slowapi = Limiter(
             key_func=get_remote_address,
             strategy="moving-window",
-            storage_uri=redis_url or "memory://",
+            storage_uri=redis_url or STORAGE_URI,
         )
 
     async def consume(self, limit: RateLimit, key: UUID | str) -> None:

@@ -202,7 +202,8 @@ async def test_nothing_that_the_author_receives_identifies_a_voter(
     ):
         payloads.append(await author.call("GET", readable_path))
 
-    received_text = repr([payloads, socket.events, runtime.services.push_gateway.pushes])
-    assert runtime.services.push_gateway.pushes
+    pushes = [push for push in runtime.services.push_gateway.pushes if push[0] == author.uuid]
+    received_text = repr([payloads, socket.events, pushes])
+    assert pushes
     assert viewer.id not in received_text
     assert "'viewer'" not in received_text.lower()

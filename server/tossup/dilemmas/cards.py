@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, bindparam, case, exists, func, null, or_, select
+from sqlalchemy import ColumnElement, and_, any_, bindparam, case, func, null, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 from sqlmodel import col
@@ -63,7 +63,10 @@ def select_chosen_option(user_id: Any) -> ColumnElement[Any]:
 
 
 _save = aliased(Save)
-_is_saved = exists().where(col(_save.dilemma_id) == Dilemma.id, col(_save.user_id) == VIEWER_ID)
+# For EXISTS, PostgreSQL may read all of the viewer's saves. A scalar subquery reads one.
+_saved_at = select(col(_save.created_at)).where(
+    col(_save.dilemma_id) == Dilemma.id, col(_save.user_id) == VIEWER_ID
+)
 
 SELECT_CARDS = select(
     col(Dilemma.id),
@@ -81,7 +84,7 @@ SELECT_CARDS = select(
     col(Dilemma.comment_count),
     IS_OWN.label("is_own"),
     select_chosen_option(VIEWER_ID).label("viewer_option_id"),
-    _is_saved.label("is_saved"),
+    _saved_at.scalar_subquery().is_not(None).label("is_saved"),
     OUTCOME_JSON,
 ).join_from(Dilemma, User, col(User.id) == Dilemma.author_id)
 """Takes the parameters `viewer_id` and `now`, and has no visibility condition."""

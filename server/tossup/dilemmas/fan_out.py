@@ -17,7 +17,8 @@ from tossup.models.notifications import NotificationKind
 from tossup.models.users import User
 from tossup.notifications.service import notify_users
 
-BATCH_SIZE = 1_000
+BATCH_SIZE = 250
+"""Small enough that delivering one batch does not stall the event loop noticeably."""
 
 # The fan-out with the fewest batches goes first, so that a large one delays no other. One whose
 # dilemma is hidden, or whose author is suspended, waits until that is undone.

@@ -12,7 +12,6 @@ from sqlalchemy import (
     Integer,
     and_,
     bindparam,
-    exists,
     extract,
     func,
     insert,
@@ -24,7 +23,7 @@ from sqlmodel import col
 from tossup.access.predicates import is_blocked_between, is_user_active
 from tossup.aura.ledger import AuraAward, award_aura
 from tossup.core.context import Transaction
-from tossup.dilemmas.cards import HAS_DILEMMA_ID, has_state
+from tossup.dilemmas.cards import HAS_DILEMMA_ID, has_state, select_chosen_option
 from tossup.models.aura import AuraKind
 from tossup.models.base import STRING_ARRAY, UUID_ARRAY
 from tossup.models.dilemmas import Dilemma, DilemmaState, Option, ShareLink, Vote
@@ -97,7 +96,7 @@ _select_valid_ballots = (
         _ballot.cast_at < Dilemma.closes_at,
         _ballot.user_id != Dilemma.author_id,
         ~is_blocked_between(_ballot.user_id, Dilemma.author_id),
-        ~exists().where(col(Vote.dilemma_id) == Dilemma.id, _ballot.user_id == Vote.user_id),
+        select_chosen_option(_ballot.user_id).is_(None),
     )
 )
 _new_votes = (

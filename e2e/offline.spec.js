@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { createChat, getBubble, sendMessages, sendText } from './support/chat'
 import { expect, test } from './support/fixtures'
 import { blockServer, setOffline } from './support/network'
 import { getOfflineBanner, readStorage, waitUntilStored } from './support/offline'
@@ -66,6 +67,32 @@ test('a restart while the server is unreachable keeps the cache and the queue', 
   unblockServer()
   await expect(getConfirmedVote(page)).toBeVisible()
   expect(await getVoteCount()).toBe(1)
+})
+
+test('a restart while the server is unreachable keeps a chat and its queued messages', async ({
+  backend,
+  openApp,
+}) => {
+  const chat = await createChat(backend, author, [voter])
+  await sendMessages(backend, author, chat, ['Are you coming?'])
+  const page = await openApp(voter, `/chats/${chat.id}`)
+  await expect(getBubble(page, 'Are you coming?')).toBeVisible()
+  await waitUntilStored(page, 'Are you coming?')
+  const unblockServer = await blockServer(page, backend)
+  await page.reload()
+  await sendText(page, 'On the train')
+  await sendText(page, 'Ten minutes')
+  await waitUntilStored(page, 'Ten minutes')
+
+  await page.reload()
+
+  await expect(getOfflineBanner(page)).toBeVisible()
+  await expect(getBubble(page, 'Are you coming?')).toBeVisible()
+  await expect(getBubble(page, 'Ten minutes')).toBeVisible()
+  unblockServer()
+  await expect
+    .poll(async () => (await author.api.listMessages({ id: chat.id })).data.items)
+    .toMatchObject([{ body: 'Ten minutes' }, { body: 'On the train' }, { body: 'Are you coming?' }])
 })
 
 test('a queued vote on a dilemma that closed meanwhile is removed with a toast', async ({

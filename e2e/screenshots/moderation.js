@@ -27,13 +27,16 @@ function defineReportStep(name, buttonNames) {
   })
 }
 
-/** Serves a list's first page with no items. */
-const showEmptyList = (pathname) => ({
-  beforeLoad: (page) =>
-    page.route(`**${pathname}`, async (route) =>
-      route.fulfill({ response: await route.fetch(), json: { items: [], nextCursor: null } }),
-    ),
-})
+/** Reloads the page with an empty list at `pathname`, and the matching count. */
+async function showEmptyList(page, pathname) {
+  await page.route(new RegExp(pathname), async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      json: { items: [], nextCursor: null, count: 0 },
+    }),
+  )
+  await page.reload()
+}
 
 defineScreenshots('moderation-queue', {
   path: '/moderation',
@@ -53,7 +56,7 @@ defineScreenshots('moderation-queue-empty', {
   path: '/moderation',
   setUp: signInModerator,
   states: ['default'],
-  appOptions: showEmptyList('/moderation/queue'),
+  interact: (page) => showEmptyList(page, '/moderation/queue'),
 })
 defineScreenshots('moderation-suspend', {
   path: '/moderation',
@@ -80,6 +83,12 @@ defineScreenshots('moderation-queue-longest', {
     return signInModerator(backend)
   },
 })
+defineScreenshots('moderation-evidence', {
+  path: '/moderation',
+  states: ['default'],
+  setUp: signInModerator,
+  interact: (page) => pressButton(page, /photo 1 of 2/i),
+})
 defineScreenshots('moderation-log', {
   path: '/moderation/log',
   setUp: signInModerator,
@@ -90,7 +99,7 @@ defineScreenshots('moderation-log-empty', {
   path: '/moderation/log',
   setUp: signInModerator,
   states: ['default'],
-  appOptions: showEmptyList('/moderation/actions'),
+  interact: (page) => showEmptyList(page, '/moderation/actions'),
 })
 
 defineReportStep('report-reason', [])
@@ -130,4 +139,10 @@ defineScreenshots('delete-account', { path: '/settings/delete-account' })
 defineScreenshots('delete-account-confirmation', {
   path: '/settings/delete-account',
   interact: (page) => pressButton(page, 'Delete my account'),
+})
+defineScreenshots('account-security', { path: '/settings/account', states: ['default'] })
+defineScreenshots('moderator-settings', {
+  path: '/settings',
+  setUp: signInModerator,
+  states: ['default'],
 })

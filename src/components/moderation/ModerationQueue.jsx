@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useModerationQueue } from '../../hooks/moderation/useModerationLists'
+import { useQueuePosition } from '../../hooks/moderation/useQueuePosition'
 import { EmptyState } from '../ui/EmptyState'
 import { PagedList } from '../ui/PagedList'
 import { ModerationSkeleton } from './ModerationSkeleton'
@@ -21,12 +22,14 @@ const getItemType = (item) => (item.resolution ? 'resolved' : 'open')
 export function ModerationQueue({ onOpenLog }) {
   const { t } = useTranslation('moderation')
   const query = useModerationQueue()
+  const listRef = useQueuePosition(query.items)
 
   const { items, hasNextPage } = query
   const isCleared = items.length > 0 && !hasNextPage && items.every((item) => item.resolution)
 
   return (
     <PagedList
+      ref={listRef}
       query={query}
       renderItem={renderItem}
       getItemType={getItemType}

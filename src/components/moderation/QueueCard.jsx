@@ -5,7 +5,7 @@ import { TARGET_ICONS } from '../../constants/moderation'
 import { spacing } from '../../constants/theme'
 import { Avatar } from '../ui/Avatar'
 import { Card } from '../ui/Card'
-import { Chip } from '../ui/Chip'
+import { Icon } from '../ui/Icon'
 import { Notice } from '../ui/Notice'
 import { Text } from '../ui/Text'
 import { AuthorHistory } from './AuthorHistory'
@@ -26,9 +26,11 @@ export function QueueCard({ item }) {
         <Avatar user={{ id: authorHistory.userId, displayName: preview.authorDisplayName }} />
         <View style={styles.author}>
           <Text variant="bodyStrong">{preview.authorDisplayName}</Text>
-          <Text variant="caption" color="textSecondary">{`@${preview.authorHandle}`}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t(`targets.${targetKind}`, { handle: preview.authorHandle })}
+          </Text>
         </View>
-        <Chip icon={TARGET_ICONS[targetKind]} label={t(`kinds.${targetKind}`)} />
+        <Icon name={TARGET_ICONS[targetKind]} color="textSecondary" />
       </View>
       <SnapshotPreview snapshot={preview} targetKind={targetKind} isBlurred={isSensitive} />
       <ReportList item={item} isBlurred={isSensitive} />

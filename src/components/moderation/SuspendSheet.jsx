@@ -53,7 +53,7 @@ export function SuspendSheet({ item, visible, onClose }) {
         loading={isSubmitting}
         onPress={submit}
       />
-      <Button variant="text" label={t('common:cancel')} onPress={onClose} />
+      <Button variant="tonal" label={t('common:cancel')} onPress={onClose} />
     </Sheet>
   )
 }

@@ -35,6 +35,7 @@ export function ReportConfirmation({ handle, onBlock, onDone }) {
           icon="ban-outline"
           title={t('sent.block', { handle })}
           subtitle={t('sent.blockDescription')}
+          showChevron={false}
           onPress={onBlock}
         />
       )}

@@ -34,7 +34,7 @@ test('acceptance check 5: insights threshold', async ({ backend, openApp }) => {
 
   await expect(page.getByText('95% women')).toBeVisible()
   await expect(page.getByText('5% men')).toBeVisible()
-  await expect(page.getByText('Average age')).toBeVisible()
+  await expect(page.getByText('Average age', { exact: true })).toBeVisible()
 })
 
 test('acceptance check 6: Aura from shared links', async ({ backend, openApp }) => {

@@ -83,9 +83,13 @@ export const MIN_TOUCH_TARGET = 44
 export const CONTROL_HEIGHT = 48
 export const HEADER_HEIGHT = 56
 
-/** Each weight is its own family, because Android ignores `fontWeight` for fonts loaded at run time. */
+/**
+ * Each weight and style is its own family. For a font loaded at run time, Android answers
+ * `fontWeight` and `fontStyle` with the system font.
+ */
 export const fonts = {
   regular: 'Figtree_400Regular',
+  italic: 'Figtree_400Regular_Italic',
   semiBold: 'Figtree_600SemiBold',
   bold: 'Figtree_700Bold',
   extraBold: 'Figtree_800ExtraBold',

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { AccessibilityInfo, Modal } from 'react-native'
+import { AccessibilityInfo, Keyboard, Modal } from 'react-native'
 
 import { Sheet } from '../../../src/components/ui/Sheet'
 import { requestConfirmation, showActionMenu } from '../../../src/components/ui/SheetHost'
@@ -66,6 +66,15 @@ test('a sheet opened over another waits for it to hide, and then gives way to it
 
   await pressByRole('button', 'Cancel')
   expect(screen.getByText('First sheet')).toBeOnTheScreen()
+})
+
+test('opening a sheet dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss')
+  await renderScreen(null)
+
+  await openOverlay(() => requestConfirmation(CONFIRMATION))
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1)
 })
 
 test('a toast is announced and then disappears', async () => {

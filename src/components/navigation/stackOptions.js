@@ -1,5 +1,9 @@
-/** Every route draws its own header with Screen. */
-export const STACK_OPTIONS = { headerShown: false }
+export const STACK_OPTIONS = {
+  // Every route draws its own header with Screen.
+  headerShown: false,
+  // From iOS 26 a rightward drag anywhere goes back by default, which competes with swipe to reply.
+  fullScreenGestureEnabled: false,
+}
 
 /**
  * A full-screen route that slides up. It is pushed, not presented as a native modal, because on iOS

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { radii, spacing } from '../../constants/theme'
 import { useTheme } from '../../hooks/theme/useTheme'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { Icon } from './Icon'
 import { Text } from './Text'
 import { TONES } from './tones'
@@ -23,6 +24,7 @@ export function Notice({
 }) {
   const { colors } = useTheme()
   const { background, foreground } = TONES[tone]
+  useAnnouncement(tone === 'error' ? text : null)
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>

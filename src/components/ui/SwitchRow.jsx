@@ -17,7 +17,8 @@ export function SwitchRow({ value, onValueChange, disabled = false, ...contentPr
     <View style={rowStyles.row}>
       <RowContent {...contentProps} />
       <Switch
-        aria-label={contentProps.title}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={contentProps.title}
         hitSlop={SWITCH_HIT_SLOP}
         value={value}
         onValueChange={onValueChange}

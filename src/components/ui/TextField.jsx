@@ -6,6 +6,7 @@ import { CONTROL_HEIGHT, spacing } from '../../constants/theme'
 import { defineStyles } from '../../hooks/theme/defineStyles'
 import { countCodePoints } from '../../lib/text'
 import { CharacterCounter } from './CharacterCounter'
+import { FieldMessage } from './FieldMessage'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 import { TextInput } from './TextInput'
@@ -42,7 +43,6 @@ export function TextField({
   const styles = useStyles()
   const [isFocused, setIsFocused] = useState(false)
   const [isRevealed, setIsRevealed] = useState(false)
-  const supportingText = error || hint
 
   return (
     <View style={[styles.field, style]}>
@@ -61,7 +61,7 @@ export function TextField({
           value={value}
           multiline={multiline}
           secureTextEntry={isPassword && !isRevealed}
-          accessibilityHint={supportingText}
+          accessibilityHint={error || hint}
           onFocus={(event) => {
             setIsFocused(true)
             onFocus?.(event)
@@ -86,17 +86,7 @@ export function TextField({
           />
         )}
       </View>
-      {Boolean(supportingText) && (
-        <Text
-          variant="caption"
-          color={error ? 'error' : 'textSecondary'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          style={styles.supportingText}
-        >
-          {supportingText}
-        </Text>
-      )}
+      <FieldMessage error={error} hint={hint} style={styles.message} />
     </View>
   )
 }
@@ -120,5 +110,5 @@ const useStyles = defineStyles((colors) => ({
   input: { flex: 1, minHeight: CONTROL_HEIGHT, fontSize: 16 },
   multilineInput: { minHeight: 96, maxHeight: 180, paddingVertical: spacing.md },
   revealButton: { marginRight: -spacing.md },
-  supportingText: { paddingHorizontal: spacing.xs },
+  message: { paddingHorizontal: spacing.xs },
 }))

@@ -1,4 +1,4 @@
-import { TextInput as NativeTextInput, StyleSheet } from 'react-native'
+import { TextInput as NativeTextInput, Platform, StyleSheet } from 'react-native'
 
 import { fontScaleCaps, typography } from '../../constants/theme'
 import { useTheme } from '../../hooks/theme/useTheme'
@@ -21,6 +21,8 @@ export function TextInput({ label, variant = 'body', multiline = false, style, .
       maxFontSizeMultiplier={fontScaleCaps[variant]}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colors.textSecondary}
+      // iOS draws the caret and handles in this colour; Android paints it opaque behind the text.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : colors.resultFill}
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}
       style={[

@@ -1,4 +1,5 @@
 import { useEffect, useId, useLayoutEffect, useSyncExternalStore } from 'react'
+import { Keyboard } from 'react-native'
 
 import { createExternalStore } from '../../lib/createExternalStore'
 
@@ -34,6 +35,8 @@ export function useSheetPresentation(isRequested) {
 
   useEffect(() => {
     if (!isRequested) return undefined
+    // iOS would refocus the input behind the sheet on closing, under whatever its action opens.
+    Keyboard.dismiss()
     updatePresentation(({ requestedIds }) => ({ requestedIds: [...requestedIds, sheetId] }))
     return () =>
       updatePresentation(({ requestedIds }) => ({

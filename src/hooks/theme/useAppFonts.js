@@ -1,4 +1,5 @@
 import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular'
+import { Figtree_400Regular_Italic } from '@expo-google-fonts/figtree/400Regular_Italic'
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold'
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold'
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold'
@@ -10,6 +11,7 @@ import { fonts } from '../../constants/theme'
 
 const fontSources = {
   [fonts.regular]: Figtree_400Regular,
+  [fonts.italic]: Figtree_400Regular_Italic,
   [fonts.semiBold]: Figtree_600SemiBold,
   [fonts.bold]: Figtree_700Bold,
   [fonts.extraBold]: Figtree_800ExtraBold,

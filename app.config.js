@@ -19,6 +19,6 @@ module.exports = ({ config }) => {
     ...config,
     ios: { ...config.ios, associatedDomains: [`applinks:${hostname}`] },
     android: { ...config.android, intentFilters: [shareLinkFilter] },
-    extra: { serverUrl },
+    extra: { ...config.extra, serverUrl },
   }
 }

@@ -3,6 +3,21 @@ const prettierConfig = require('eslint-config-prettier/flat')
 const { defineConfig, globalIgnores } = require('eslint/config')
 const globals = require('globals')
 
+// Node and Chromium have these, so only a phone would fail on them.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Promise', property: 'withResolvers' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({
+      object: 'Intl',
+      property,
+    }),
+  ),
+]
+
 module.exports = defineConfig([
   globalIgnores([
     '**/.expo/',
@@ -32,6 +47,10 @@ module.exports = defineConfig([
       'no-restricted-globals': [
         'error',
         { name: '__DEV__', message: 'Pass development behaviour in through dev/index.js.' },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...MISSING_IN_HERMES.map((entry) => ({ ...entry, message: 'Hermes may lack it.' })),
       ],
       'import/no-restricted-paths': [
         'error',

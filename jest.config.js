@@ -32,7 +32,11 @@ function createProject(platform) {
       `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    setupFiles: [...preset.setupFiles, '<rootDir>/__tests__/support/libraryMocks.js'],
+    setupFiles: [
+      ...preset.setupFiles,
+      '<rootDir>/__tests__/support/hermesGlobals.js',
+      '<rootDir>/__tests__/support/libraryMocks.js',
+    ],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/lifecycle.js'],
     fakeTimers: { enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   }

@@ -7,8 +7,10 @@ import { LogBox, Platform } from 'react-native'
 import { Root } from '../src/Root'
 import { TestAccountPicker } from './TestAccountPicker'
 
-// react-native-modal logs these for every sheet.
 LogBox.ignoreLogs([
+  // expo-notifications logs these on import in Expo Go, where the notice would cover the tab bar.
+  /expo-notifications.*Expo Go/,
+  // react-native-modal logs these for every sheet.
   'BackHandler is not supported on web',
   'InteractionManager has been deprecated',
   '`useNativeDriver` is not supported',

@@ -4,7 +4,7 @@ import * as ImagePicker from 'expo-image-picker'
 import * as MediaLibrary from 'expo-media-library'
 import * as Notifications from 'expo-notifications'
 import * as SecureStore from 'expo-secure-store'
-import { Platform, Share } from 'react-native'
+import { Appearance, Platform, Share } from 'react-native'
 import { Video } from 'react-native-compressor'
 
 import { compressVideo } from '../../src/services/compressVideo'
@@ -17,7 +17,10 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
 }))
-jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn() }))
+jest.mock('expo-media-library', () => ({
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}))
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   addNotificationResponseReceivedListener: jest.fn(),
@@ -33,7 +36,7 @@ jest.mock('react-native-compressor', () => ({
   Video: { compress: jest.fn(), cancelCompression: jest.fn() },
 }))
 
-const { DatePicker, mediaPicker, push, sharing, tokenStorage } = phoneServices
+const { DatePicker, mediaPicker, push, sharing, systemAppearance, tokenStorage } = phoneServices
 const isAndroid = Platform.OS === 'android'
 
 test('the token is read from the key and keychain class that it was written to', async () => {
@@ -79,13 +82,45 @@ test('aborting a compression cancels it natively', () => {
   expect(Video.cancelCompression).toHaveBeenCalledWith('job')
 })
 
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the appearance %s sets the native colour scheme %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme').mockImplementation(() => {})
+
+  systemAppearance.set(appearance)
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme)
+})
+
 describe('mediaPicker', () => {
   test('asks for the permission of the chosen source', async () => {
+    MediaLibrary.getPermissionsAsync.mockResolvedValue({ granted: false })
     MediaLibrary.requestPermissionsAsync.mockResolvedValue({ granted: true })
     ImagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false })
 
     expect(await mediaPicker.requestPermission('library')).toBe(true)
     expect(await mediaPicker.requestPermission('camera')).toBe(false)
+  })
+
+  test('does not prompt again after access to selected photos was granted', async () => {
+    MediaLibrary.getPermissionsAsync.mockResolvedValue({
+      granted: true,
+      accessPrivileges: 'limited',
+    })
+
+    expect(await mediaPicker.requestPermission('library')).toBe(true)
+    expect(MediaLibrary.requestPermissionsAsync).not.toHaveBeenCalled()
+  })
+
+  test('lets the library download an original from iCloud', async () => {
+    ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [] })
+
+    await mediaPicker.pickAssets({ source: 'library', selectionLimit: 1 })
+
+    expect(ImagePicker.launchImageLibraryAsync).toHaveBeenCalledWith(
+      expect.objectContaining({ shouldDownloadFromNetwork: true }),
+    )
   })
 
   test('returns no assets when the picker is cancelled', async () => {
@@ -110,6 +145,13 @@ describe('push', () => {
     Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true })
 
     expect(await push.requestPermission()).toBe('granted')
+    expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(isAndroid ? 1 : 0)
+  })
+
+  test('a channel is also created with the token, which may follow no prompt', async () => {
+    Notifications.getDevicePushTokenAsync.mockResolvedValue({ data: 'token', type: Platform.OS })
+
+    expect(await push.getToken()).toEqual({ token: 'token', platform: Platform.OS })
     expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(isAndroid ? 1 : 0)
   })
 

@@ -28,6 +28,7 @@ export function createServices(credentials = null) {
     serverUrl: SERVER_URL,
     tokenStorage: createTokenStorage(credentials && JSON.stringify(credentials)),
     DatePicker: FakeDatePicker,
+    systemAppearance: { set: jest.fn() },
     systemSettings: { open: resolveWith() },
     sharing: { shareLink: resolveWith('shared'), shareFile: resolveWith() },
     haptics: { playImpact: jest.fn(), playSelection: jest.fn(), playSuccess: jest.fn() },

@@ -62,6 +62,7 @@ export async function createBrowserServices() {
     mediaPicker,
     push,
     sharing,
+    systemAppearance: { set: doNothing },
     systemSettings: {
       open: async () => window.alert('On a phone this opens the system settings.'),
     },

@@ -14,8 +14,6 @@ export async function uploadMedia({ api, services, media, onProgress, signal }) 
   form.append('file', await services.localFiles.createUploadPart(media.key, media.mimeType))
 
   const response = await api.uploadMedia(null, form, {
-    // Without this header, axios labels React Native's FormData as URL-encoded.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: 0,
     signal,
     onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),

@@ -20,6 +20,8 @@ export async function launchImagePicker({ source, mediaTypes, selectionLimit, vi
           allowsMultipleSelection: selectionLimit > 1,
           orderedSelection: true,
           selectionLimit,
+          // Otherwise iOS fails on a video whose original is only in iCloud.
+          shouldDownloadFromNetwork: true,
         })
   return assets ?? []
 }

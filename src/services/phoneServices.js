@@ -4,6 +4,7 @@ import { localFiles } from './localFiles'
 import { mediaPicker } from './mediaPicker'
 import { push } from './push'
 import { sharing } from './sharing'
+import { systemAppearance } from './systemAppearance'
 import { systemSettings } from './systemSettings'
 import { tokenStorage } from './tokenStorage'
 
@@ -15,6 +16,7 @@ export const phoneServices = {
   mediaPicker,
   push,
   sharing,
+  systemAppearance,
   systemSettings,
   tokenStorage,
 }

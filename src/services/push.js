@@ -7,6 +7,14 @@ function getStatus({ granted, canAskAgain }) {
   return canAskAgain ? 'undetermined' : 'denied'
 }
 
+async function createAndroidChannel() {
+  if (Platform.OS !== 'android') return
+  await Notifications.setNotificationChannelAsync('default', {
+    name: 'Tossup',
+    importance: Notifications.AndroidImportance.HIGH,
+  })
+}
+
 export const push = {
   /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
   getPermissionStatus: async () => getStatus(await Notifications.getPermissionsAsync()),
@@ -14,12 +22,7 @@ export const push = {
   /** @returns {Promise<'granted' | 'denied'>} */
   async requestPermission() {
     // Android 13 shows the prompt only once a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync('default', {
-        name: 'Tossup',
-        importance: Notifications.AndroidImportance.HIGH,
-      })
-    }
+    await createAndroidChannel()
     const { granted } = await Notifications.requestPermissionsAsync()
     return granted ? 'granted' : 'denied'
   },
@@ -27,6 +30,8 @@ export const push = {
   /** Returns the APNs or FCM token, or null when the build has no push credentials. */
   async getToken() {
     try {
+      // Before Android 13 permission is granted on install, so `requestPermission` never runs.
+      await createAndroidChannel()
       const { data, type } = await Notifications.getDevicePushTokenAsync()
       return { token: data, platform: type }
     } catch {

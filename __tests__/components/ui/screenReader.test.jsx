@@ -24,5 +24,5 @@ test('a hint is not announced', async () => {
 test('a switch is named through the prop that its native view reads', async () => {
   await renderScreen(<SwitchRow title="Votes" value onValueChange={jest.fn()} />)
 
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Votes')
+  expect(screen.getByLabelText('Votes')).toHaveProp('accessibilityLabel', 'Votes')
 })

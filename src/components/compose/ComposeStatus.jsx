@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { spacing } from '../../constants/theme'
 import { useErrorMessage } from '../../hooks/api/useErrorMessage'
 import { defineStyles } from '../../hooks/theme/defineStyles'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { Button } from '../ui/Button'
 import { Text } from '../ui/Text'
 import { ProgressRow } from './ProgressRow'
@@ -47,21 +48,32 @@ export function ComposeStatus({ media, uploader, isPosting, postError, onPost })
 
   const uploadFailureKey = media[0]?.kind === 'video' ? 'status.videoFailed' : 'status.photosFailed'
   return (
+    <FailureBar
+      title={
+        uploadErrors.length > 0
+          ? t(uploadFailureKey, { count: uploadErrors.length })
+          : t('status.postFailed')
+      }
+      message={`${translateError(error)} ${t('status.draftKept')}`}
+      onRetry={postError ? onPost : () => uploader.retryFailed(media)}
+    />
+  )
+}
+
+function FailureBar({ title, message, onRetry }) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  useAnnouncement(`${title}. ${message}`)
+
+  return (
     <View style={[styles.bar, styles.errorBar]}>
       <View accessible role="alert" style={styles.message}>
         <Text variant="bodyStrong" color="error">
-          {uploadErrors.length > 0
-            ? t(uploadFailureKey, { count: uploadErrors.length })
-            : t('status.postFailed')}
+          {title}
         </Text>
-        <Text variant="caption">{`${translateError(error)} ${t('status.draftKept')}`}</Text>
+        <Text variant="caption">{message}</Text>
       </View>
-      <Button
-        label={t('common:retry')}
-        variant="danger"
-        size="small"
-        onPress={postError ? onPost : () => uploader.retryFailed(media)}
-      />
+      <Button label={t('retry')} variant="danger" size="small" onPress={onRetry} />
     </View>
   )
 }

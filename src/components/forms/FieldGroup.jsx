@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '../../constants/theme'
+import { FieldMessage } from '../ui/FieldMessage'
 import { Text } from '../ui/Text'
 
 /**
@@ -21,17 +22,7 @@ export function FieldGroup({ label, hint, error, children }) {
         </Text>
       )}
       {children}
-      {Boolean(error || hint) && (
-        <Text
-          variant="caption"
-          color={error ? 'error' : 'textSecondary'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-          style={styles.text}
-        >
-          {error || hint}
-        </Text>
-      )}
+      <FieldMessage error={error} hint={hint} style={styles.text} />
     </View>
   )
 }

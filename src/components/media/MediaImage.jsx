@@ -24,7 +24,7 @@ export function MediaImage({ media, variant = 'thumbnail', contentFit = 'cover',
       placeholder={isFull && media.thumbnailUrl ? { uri: thumbnailUri, headers } : undefined}
       contentFit={contentFit}
       placeholderContentFit={contentFit}
-      cachePolicy={headers ? 'memory' : 'disk'}
+      cachePolicy={headers ? 'memory' : 'memory-disk'}
       recyclingKey={media.url}
       transition={FADE_DURATION_MS}
       accessibilityLabel=""

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radii, spacing } from '../../constants/theme'
 import { useViewerGestures } from '../../hooks/media/useViewerGestures'
 import { defineStyles } from '../../hooks/theme/defineStyles'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { IconButton } from '../ui/IconButton'
 import { Text } from '../ui/Text'
 import { MediaImage } from './MediaImage'
@@ -41,6 +42,7 @@ function ViewerModal({ photos, initialIndex, onClose }) {
     onDismiss: onClose,
   })
   const positionLabel = t('photoPosition', { position: index + 1, total: photos.length })
+  useAnnouncement(photos.length > 1 ? positionLabel : null)
 
   const renderPage = (photo, photoIndex) =>
     Math.abs(photoIndex - index) <= 1 && (
@@ -94,7 +96,7 @@ function ViewerModal({ photos, initialIndex, onClose }) {
               disabled={index === 0}
               onPress={() => showPage(index - 1)}
             />
-            <Text variant="bodyStrong" color="onMedia" aria-live="polite">
+            <Text variant="bodyStrong" color="onMedia">
               {`${index + 1} / ${photos.length}`}
             </Text>
             <IconButton

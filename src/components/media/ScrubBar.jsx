@@ -52,6 +52,8 @@ export function ScrubBar({ positionSec, durationSec, onSeek }) {
     >
       <Slider
         aria-hidden
+        // The native slider ignores `aria-hidden`, so TalkBack would find a second, unnamed control.
+        importantForAccessibility="no"
         testID="scrub-slider"
         tapToSeek
         value={dragStartSec ?? positionSec}

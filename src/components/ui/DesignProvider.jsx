@@ -5,6 +5,7 @@ import { PaperProvider } from 'react-native-paper'
 
 import { paperThemes } from '../../constants/paperThemes'
 import { ColorSchemeContext } from '../../hooks/theme/useTheme'
+import { useServices } from '../../hooks/useServices'
 import { i18n, resolveLanguage } from '../../i18n'
 import { SheetHost } from './SheetHost'
 import { ToastHost } from './Toast'
@@ -18,6 +19,7 @@ import { ToastHost } from './Toast'
  * @param {import('react').ReactNode} props.children
  */
 export function DesignProvider({ appearance = 'system', language = 'system', children }) {
+  const { systemAppearance } = useServices()
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light'
   const colorScheme = appearance === 'system' ? systemScheme : appearance
   const resolvedLanguage = resolveLanguage(language, useLocales())
@@ -25,6 +27,10 @@ export function DesignProvider({ appearance = 'system', language = 'system', chi
   useLayoutEffect(() => {
     i18n.changeLanguage(resolvedLanguage)
   }, [resolvedLanguage])
+
+  useLayoutEffect(() => {
+    systemAppearance.set(appearance)
+  }, [systemAppearance, appearance])
 
   return (
     <ColorSchemeContext value={colorScheme}>

@@ -362,6 +362,7 @@ def upgrade() -> None:
         sa.Column("like_count", sa.Integer(), nullable=False),
         sa.Column("sort_key", sa.BigInteger(), nullable=False),
         sa.Column("has_earned_aura", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted_with_account", sa.Boolean(), server_default="false", nullable=False),
         sa.Column(
             "state",
             sa.Enum(

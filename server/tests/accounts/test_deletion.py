@@ -7,12 +7,21 @@ from sqlmodel import SQLModel
 from tests.support.accounts import sign_in, sign_up
 from tests.support.api_user import assert_error
 from tests.support.chat import list_messages
-from tests.support.dilemmas import get_dilemma
+from tests.support.dilemmas import build_dilemma_body, create_dilemma, get_dilemma
 from tests.support.media import list_media_files
 from tests.support.moderation import create_moderator, moderate_target, report_target
-from tests.support.social import list_comments
+from tests.support.social import (
+    delete_comment,
+    follow_user,
+    like_comment,
+    list_comments,
+    post_comment,
+)
 from tests.support.sockets import wait_until
 from tossup.accounts import deletion
+from tossup.core.errors import UnauthenticatedError
+from tossup.dilemmas import creation
+from tossup.dilemmas.schemas import DilemmaCreate
 from tossup.models.accounts import PendingErasure
 from tossup.models.aura import AuraEvent
 from tossup.models.users import User
@@ -136,5 +145,46 @@ async def test_minute_job_erases_a_write_that_was_in_flight(
 
     clock.advance(timedelta(minutes=5))
     await run_minute_jobs()
+
+    assert await find_columns(context, "zebra") == set()
+
+
+async def test_comments_and_replies_without_replies_become_placeholders(create_user):
+    user, author = await create_user(), await create_user()
+    dilemma = await create_dilemma(author)
+    comment = await post_comment(user, dilemma)
+    reply = await post_comment(user, dilemma, parent=await post_comment(author, dilemma))
+    await delete_comment(user, await post_comment(user, dilemma))
+
+    await user.call("DELETE", "/account")
+
+    author_thread, user_thread = await list_comments(author, dilemma)
+    assert [
+        (item["id"], item["state"], item["author"], item["text"])
+        for item in (user_thread, *author_thread["replies"])
+    ] == [(comment["id"], "deleted", None, ""), (reply["id"], "deleted", None, "")]
+
+
+async def test_query_count_does_not_grow_with_follows_and_likes(create_user, record_queries):
+    async def count_deletion_queries(other_count):
+        user = await create_user()
+        for _ in range(other_count):
+            other = await create_user()
+            await follow_user(other, user)
+            await like_comment(user, await post_comment(other, await create_dilemma(other)))
+        with record_queries() as statements:
+            await user.call("DELETE", "/account")
+        return len(statements)
+
+    assert await count_deletion_queries(3) == await count_deletion_queries(1)
+
+
+async def test_dilemma_that_arrives_after_the_deletion_is_refused(create_user, context):
+    user = await create_user()
+    await user.call("DELETE", "/account")
+    body = DilemmaCreate.model_validate(build_dilemma_body(text="Zebra"))
+
+    with pytest.raises(UnauthenticatedError):
+        await creation.create_dilemma(context, author_id=user.uuid, body=body)
 
     assert await find_columns(context, "zebra") == set()

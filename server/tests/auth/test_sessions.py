@@ -124,3 +124,23 @@ async def test_sweep_closes_only_sockets_without_a_session(
 
     await wait_until(lambda: not revoked_socket.connected)
     assert await valid_socket.request("presence:ping") == {"data": None}
+
+
+@pytest.mark.parametrize("name", ["connect", "disconnect"])
+async def test_event_with_a_reserved_name_is_unknown(create_user, connect_socket, name):
+    socket = await connect_socket(await create_user())
+
+    acknowledgement = await socket.request(name, "payload")
+
+    assert acknowledgement["error"]["code"] == "not_found"
+    assert await socket.request("presence:ping") == {"data": None}
+
+
+async def test_sign_out_closes_a_socket_that_sent_a_disconnect_event(create_user, connect_socket):
+    user = await create_user()
+    socket = await connect_socket(user)
+    await socket.request("disconnect", "payload")
+
+    await user.call("POST", "/auth/signout")
+
+    assert await wait_until(lambda: not socket.connected)

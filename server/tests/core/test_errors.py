@@ -19,6 +19,7 @@ async def test_malformed_json_returns_422(create_user):
     response = await (await create_user()).patch("/account", content="{", headers=JSON_HEADERS)
 
     assert_error(response, 422, "validation_failed")
+    assert response.json()["fields"] == {"body": "json_invalid"}
 
 
 async def test_oversized_body_names_the_limit(create_user):

@@ -35,3 +35,8 @@ def test_text_is_trimmed_and_composed(text, expected):
 def test_text_that_postgresql_cannot_store_is_refused(text):
     with pytest.raises(PydanticCustomError):
         normalize_text(text)
+
+
+def test_long_run_of_combining_marks_is_refused():
+    with pytest.raises(PydanticCustomError, match="combining marks"):
+        normalize_text("a" + "\u0301" * 101)

@@ -225,3 +225,11 @@ async def test_upload_that_finishes_after_account_deletion_is_discarded(
         await store_upload(context, user_id=user.uuid, source=BytesIO(encode_image(create_image())))
 
     assert list_media_files(runtime) == []
+
+
+async def test_upload_that_delivers_no_file_consumes_no_quota(user, runtime):
+    for _ in range(299):
+        await runtime.rate_limiter.consume(UPLOAD_RATE_LIMIT, user.uuid)
+    await user.post("/media", content=RecordingBody(), headers=MULTIPART_HEADERS)
+
+    assert (await upload_photo(user))["kind"] == "photo"

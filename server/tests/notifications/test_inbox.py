@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.dilemmas import cast_vote, create_dilemma
+from tests.support.api_user import assert_error
+from tests.support.dilemmas import cast_vote, close_dilemma, create_dilemma, set_outcome
 from tests.support.social import block_user, delete_comment, follow_user, post_comment
 
 
@@ -101,3 +102,41 @@ async def test_list_pages_with_a_constant_query_count(create_user, author, dilem
     assert len(full_page_queries) == len(empty_list_queries)
     notifications = await author.list_items("/notifications")
     assert [item["commentId"] for item in notifications] == comment_ids[::-1]
+
+
+@pytest.mark.parametrize("until", ["0001-01-01T00:00:00+10:00", "9999-12-31T23:59:59-10:00"])
+async def test_marking_read_with_a_time_out_of_range_returns_422(author, until):
+    response = await author.post("/notifications/read", json={"until": until})
+
+    assert_error(response, 422, "validation_failed")
+
+
+async def test_group_whose_actor_was_blocked_starts_again_and_alerts(
+    create_user, author, connect_socket
+):
+    blocked_follower = await create_user()
+    await follow_user(blocked_follower, author)
+    await block_user(author, blocked_follower)
+    socket = await connect_socket(author)
+
+    await follow_user(await create_user(), author)
+
+    await socket.flush()
+    assert [item["count"] for item in socket.get_payloads("notification:new")] == [1]
+
+
+async def test_outcome_notification_follows_a_corrected_choice(
+    create_user, author, dilemma, runtime
+):
+    voter = await create_user()
+    await cast_vote(voter, dilemma)
+    await close_dilemma(author, dilemma)
+    await set_outcome(author, dilemma, 0)
+    await runtime.wait_for_background_tasks()
+
+    await set_outcome(author, dilemma, 1)
+
+    labels = {
+        item["kind"]: item["optionLabel"] for item in await voter.list_items("/notifications")
+    }
+    assert labels == {"dilemma_closed": "Tea", "outcome": "Coffee"}

@@ -7,6 +7,7 @@ from sqlalchemy import bindparam, select, update
 from sqlmodel import col
 
 from tossup.accounts.schemas import Account, AccountStatus, AccountUpdate
+from tossup.auth.deletion_lock import lock_against_deletion
 from tossup.chat.presence import announce_presence_setting
 from tossup.core.context import Context, Transaction
 from tossup.core.errors import UnauthenticatedError
@@ -28,6 +29,7 @@ async def get_account_status(context: Context, user_id: UUID) -> AccountStatus:
 
 
 async def update_account(transaction: Transaction, user_id: UUID, body: AccountUpdate) -> None:
+    await lock_against_deletion(transaction, user_id)
     changes = body.model_dump(
         mode="json", exclude={"avatar_media_id"}, exclude_none=True, by_alias=False
     )

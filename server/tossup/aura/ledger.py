@@ -5,13 +5,27 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import NAMESPACE_OID, UUID, uuid5
 
-from sqlalchemy import Date, Integer, String, Uuid, bindparam, case, func, insert, select, update
+from sqlalchemy import (
+    Date,
+    Integer,
+    String,
+    Update,
+    Uuid,
+    bindparam,
+    case,
+    func,
+    insert,
+    select,
+    tuple_,
+    update,
+)
 from sqlmodel import col
 
 from tossup.access.predicates import NOW
 from tossup.aura.weeks import get_week_start
 from tossup.core.context import Transaction
 from tossup.models.aura import AuraEvent, AuraKind
+from tossup.models.base import STRING_ARRAY, UUID_ARRAY
 from tossup.models.notifications import NotificationKind
 from tossup.models.users import User
 from tossup.notifications.service import notify_users
@@ -62,22 +76,65 @@ _insert_entries = insert(AuraEvent).from_select(
     list(_entry_columns),
     select(*_entry_columns.values()).select_from(func.generate_series(1, _ENTRY_COUNT)),
 )
-_total_points = _POINTS * _ENTRY_COUNT
-_APPEND_ENTRIES = (
-    update(User)
-    .add_cte(_insert_entries.cte("entries"))
-    .where(col(User.id) == _USER_ID)
-    .values(
-        aura=col(User.aura) + _total_points,
-        week_aura=case(
-            (col(User.week_start) == _WEEK_START, col(User.week_aura) + _total_points),
-            (col(User.week_start) > _WEEK_START, col(User.week_aura)),
-            else_=_total_points,
-        ),
-        week_start=func.greatest(User.week_start, _WEEK_START),
+
+
+def _add_to_totals(user_id: Any, points: Any) -> Update:
+    return (
+        update(User)
+        .where(col(User.id) == user_id)
+        .values(
+            aura=col(User.aura) + points,
+            week_aura=case(
+                (col(User.week_start) == _WEEK_START, col(User.week_aura) + points),
+                (col(User.week_start) > _WEEK_START, col(User.week_aura)),
+                else_=points,
+            ),
+            week_start=func.greatest(User.week_start, _WEEK_START),
+        )
     )
+
+
+_APPEND_ENTRIES = (
+    _add_to_totals(_USER_ID, _POINTS * _ENTRY_COUNT)
+    .add_cte(_insert_entries.cte("entries"))
     .returning(col(User.aura))
 )
+
+
+def _build_reversal_statement() -> Update:
+    """Append the negative entries of any number of awards, and update their users' totals."""
+    award = (
+        func.unnest(
+            bindparam("entry_kinds", type_=STRING_ARRAY),
+            bindparam("entry_source_ids", type_=UUID_ARRAY),
+            bindparam("entry_actor_ids", type_=UUID_ARRAY),
+        )
+        .table_valued("kind", "source_id", "actor_id")
+        .render_derived()
+    )
+    key_columns = [col(getattr(AuraEvent, name)) for name in ("user_id", *award.c.keys())]
+    held_points = func.sum(AuraEvent.points)
+    reversals = (
+        select(func.gen_random_uuid(), NOW, -held_points, *key_columns)
+        .join_from(award, AuraEvent, tuple_(*key_columns[1:]) == tuple_(*award.c))
+        .group_by(*key_columns)
+        .having(held_points > 0)
+    )
+    entries = (
+        insert(AuraEvent)
+        .from_select(["id", "created_at", "points", *key_columns], reversals)
+        .returning(col(AuraEvent.user_id), col(AuraEvent.points))
+        .cte("entries")
+    )
+    totals = (
+        select(entries.c.user_id, func.sum(entries.c.points).label("points"))
+        .group_by(entries.c.user_id)
+        .subquery()
+    )
+    return _add_to_totals(totals.c.user_id, totals.c.points)
+
+
+_APPEND_REVERSALS = _build_reversal_statement()
 
 
 async def award_aura(transaction: Transaction, *awards: AuraAward) -> list[AuraAward]:
@@ -101,9 +158,15 @@ async def award_aura(transaction: Transaction, *awards: AuraAward) -> list[AuraA
 
 async def reverse_aura(transaction: Transaction, *awards: AuraAward) -> None:
     """Append the negative entry of each award that is held."""
-    for award in await _prepare_awards(transaction, awards):
-        if held_points := await _sum_award_points(transaction, award):
-            await _append_entries(transaction, award, -held_points, entry_count=1)
+    if unique_awards := set(await _prepare_awards(transaction, awards)):
+        parameters = {
+            "entry_kinds": [award.kind.value for award in unique_awards],
+            "entry_source_ids": [award.source_id for award in unique_awards],
+            "entry_actor_ids": [award.actor_id for award in unique_awards],
+            "entry_week_start": get_week_start(transaction.now),
+            "now": transaction.now,
+        }
+        await transaction.execute(_APPEND_REVERSALS, parameters)
 
 
 async def _prepare_awards(

@@ -57,7 +57,12 @@ class SocketDispatcher:
             client.socket_id for client in clients if client.session_id not in active_session_ids
         )
 
-    async def _handle_connect(self, socket_id: str, _environ: Any, auth: Any = None) -> None:
+    async def _handle_connect(
+        self, socket_id: str, _environ: Any = None, auth: Any = None, *_extra: Any
+    ) -> dict[str, Any] | None:
+        # python-socketio also routes a client's own event named "connect" here.
+        if socket_id in self._clients:
+            return await self._handle_unknown_event("connect")
         context = Context(self._runtime)
         try:
             client = await _authenticate_socket(context, socket_id, auth)
@@ -71,15 +76,16 @@ class SocketDispatcher:
         for feature in self._features:
             for hook in feature.connect_hooks:
                 await run_side_effect(partial(hook, context, client))
+        return None
 
-    async def _handle_disconnect(self, socket_id: str, _reason: str) -> None:
-        client = self._clients.pop(socket_id, None)
-        if client is None:
-            return
-        context = Context(self._runtime)
-        hooks = [hook for feature in self._features for hook in feature.disconnect_hooks]
-        for hook in (_remove_socket_from_session, *hooks):
-            await run_side_effect(partial(hook, context, client))
+    async def _handle_disconnect(self, socket_id: str, *_arguments: Any) -> dict[str, Any] | None:
+        # A socket whose own event is named "disconnect" stays open, and must stay revocable.
+        if self._runtime.sockets.is_connected(socket_id):
+            return await self._handle_unknown_event("disconnect")
+        if client := self._clients.pop(socket_id, None):
+            context = Context(self._runtime)
+            await run_side_effect(partial(_remove_socket_from_session, context, client))
+        return None
 
     async def _handle_event(
         self, event: ClientEvent[Any], socket_id: str, payload: Any = None, *_extra: Any

@@ -27,6 +27,7 @@ from tossup.core.pagination import (
     paginate_newest_first,
     parse_time_cursor,
 )
+from tossup.core.sql import AnySelect
 from tossup.models.chat import ChatMessage, Conversation, Membership, MembershipState
 from tossup.models.users import User
 from tossup.users.summaries import build_summary_json
@@ -80,7 +81,7 @@ def _build_member_columns() -> list[ColumnElement[Any]]:
 
 
 _owner = aliased(User)
-_SELECT_CONVERSATIONS = (
+_SELECT_CONVERSATIONS: AnySelect = (
     select(
         col(Conversation.id),
         col(Conversation.kind),

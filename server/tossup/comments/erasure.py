@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlmodel import col
 
+from tossup.access.predicates import is_comment_published
 from tossup.aura.ledger import reverse_aura
 from tossup.comments.likes import remove_likes
-from tossup.comments.locks import lock_dilemmas_of_comments
+from tossup.comments.locks import is_any_of, lock_dilemmas_of_comments
 from tossup.comments.removal import erase_comments
 from tossup.core.context import Transaction
 from tossup.models.comments import Comment, CommentLike
@@ -24,6 +25,11 @@ async def erase_social_activity(transaction: Transaction, user_id: UUID) -> None
     )
     own_ids, liked_ids = own_result.scalars().all(), liked_result.scalars().all()
     await lock_dilemmas_of_comments(transaction, *own_ids, *liked_ids)
+    await transaction.execute(
+        update(Comment)
+        .where(is_any_of(col(Comment.id), own_ids), is_comment_published(Comment))
+        .values(is_deleted_with_account=True)
+    )
     awards = [
         *await remove_likes(transaction, user_id, liked_ids),
         *await erase_comments(transaction, own_ids),

@@ -16,7 +16,7 @@ from tossup.core.context import Transaction
 from tossup.models.aura import AuraKind
 from tossup.models.comments import Comment, CommentLike
 from tossup.models.notifications import NotificationKind
-from tossup.notifications.service import send_notification
+from tossup.notifications.service import notify_users
 
 _INSERT_LIKE = insert(CommentLike).on_conflict_do_nothing().returning(col(CommentLike.comment_id))
 
@@ -28,9 +28,9 @@ async def like_comment(transaction: Transaction, *, user_id: UUID, comment_id: U
         return
     awards = await _count_likes(transaction, user_id, [comment_id], delta=1)
     if await award_aura(transaction, *awards):
-        await send_notification(
+        await notify_users(
             transaction,
-            user_id=comment.author_id,
+            user_ids=[comment.author_id],
             kind=NotificationKind.LIKE,
             ref_id=comment_id,
             actor_id=user_id,

@@ -12,7 +12,7 @@ from tossup.models.comments import Comment
 from tossup.models.dilemmas import Visibility, Vote
 from tossup.models.notifications import NotificationKind
 from tossup.models.users import User
-from tossup.notifications.service import send_notification
+from tossup.notifications.service import notify_users
 
 
 async def notify_about_comment(
@@ -28,9 +28,9 @@ async def notify_about_comment(
     kinds_by_user_id |= dict.fromkeys(comment.mentions, NotificationKind.MENTION)
 
     for user_id in await _select_recipients(transaction, list(kinds_by_user_id), dilemma, target):
-        await send_notification(
+        await notify_users(
             transaction,
-            user_id=user_id,
+            user_ids=[user_id],
             kind=kinds_by_user_id[user_id],
             ref_id=comment.id,
             actor_id=comment.author_id,

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from tossup.aura.ledger import award_aura
+from tossup.auth.deletion_lock import lock_against_deletion
 from tossup.comments.counters import build_comment_award, update_counters
 from tossup.comments.locks import lock_visible_dilemma
 from tossup.comments.mentions import resolve_mentions, starts_with_mention
@@ -41,6 +42,7 @@ async def create_comment(
     transaction: Transaction, *, author_id: UUID, dilemma_id: UUID, body: CommentCreate
 ) -> UUID:
     """Return the id of the new comment, or of the one that has `body.idempotency_key`."""
+    await lock_against_deletion(transaction, author_id)
     dilemma = await lock_visible_dilemma(transaction, viewer_id=author_id, dilemma_id=dilemma_id)
     key = {"author_id": author_id, "idempotency_key": body.idempotency_key}
     existing_id: UUID | None = (await transaction.execute(_SELECT_ID_BY_KEY, key)).scalar()

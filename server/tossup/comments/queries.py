@@ -26,6 +26,7 @@ from tossup.access.predicates import VIEWER_ID, is_user_visible
 from tossup.comments.ranking import build_rank_cursor, parse_rank_cursor, select_ranked_page
 from tossup.comments.schemas import CommentThread, CommentView, CommentWithThread
 from tossup.comments.visibility import (
+    IS_LISTED,
     IS_READABLE,
     REPLY_COUNT,
     check_dilemma_visible,
@@ -81,7 +82,7 @@ _SELECT_THREADS = (
 
 def _select_replies(parent_id: Any, row_count: int) -> AnySelect:
     return (
-        _SELECT_COMMENTS.where(col(Comment.parent_id) == parent_id, IS_READABLE)
+        _SELECT_COMMENTS.where(col(Comment.parent_id) == parent_id, IS_LISTED)
         .order_by(col(Comment.created_at), col(Comment.id))
         .limit(literal_column(str(row_count), Integer))
     )

@@ -41,13 +41,17 @@ def _is_readable(comment: type[Comment], author: type[User]) -> ColumnElement[bo
     return or_(is_comment_visible(comment, author), is_own_hidden_comment)
 
 
-def _select_readable_replies(row_count: int) -> Select[bool]:
+def _is_listed(comment: type[Comment], author: type[User]) -> ColumnElement[bool]:
+    return or_(_is_readable(comment, author), col(comment.is_deleted_with_account))
+
+
+def _select_listed_replies(row_count: int) -> Select[bool]:
     """Select one row per reply to the enclosing statement's comment, up to `row_count`."""
     reply, reply_author = aliased(Comment), aliased(User)
     return (
         select(true())
         .join_from(reply, reply_author, col(reply_author.id) == col(reply.author_id))
-        .where(col(reply.parent_id) == col(Comment.id), _is_readable(reply, reply_author))
+        .where(col(reply.parent_id) == col(Comment.id), _is_listed(reply, reply_author))
         .correlate(Comment)
         .limit(literal_column(str(row_count), Integer))
     )
@@ -56,17 +60,20 @@ def _select_readable_replies(row_count: int) -> Select[bool]:
 IS_READABLE = _is_readable(Comment, User)
 """The viewer gets the text: the comment is visible, or it is their own hidden one."""
 
+IS_LISTED = _is_listed(Comment, User)
+"""The comment is readable, or it is the placeholder that a deleted account leaves."""
+
 REPLY_COUNT = (
     select(func.count())
-    .select_from(_select_readable_replies(MAX_REPLY_COUNT).subquery())
+    .select_from(_select_listed_replies(MAX_REPLY_COUNT).subquery())
     .scalar_subquery()
 )
 
 IS_THREAD_LISTED = and_(
     ~is_blocked_for_viewer(col(Comment.author_id)),
-    or_(IS_READABLE, _select_readable_replies(1).scalar_subquery()),
+    or_(IS_LISTED, _select_listed_replies(1).scalar_subquery()),
 )
-"""An unreadable comment stays as a placeholder for its replies. A block removes the thread."""
+"""Any other comment stays as a placeholder for its replies. A block removes the thread."""
 
 _DILEMMA_AUTHOR = aliased(User)
 _PARENT = aliased(Comment)

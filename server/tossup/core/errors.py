@@ -91,13 +91,17 @@ def create_field_error(field: str, code: str, message: str) -> ValidationFailedE
     return ValidationFailedError(f"{field}: {message}", fields={field: code})
 
 
+def _get_field_path(error: Mapping[str, Any], prefix_length: int) -> str:
+    # The location of a JSON syntax error is an offset in the body, not a field.
+    segments = () if error["type"] == "json_invalid" else error["loc"][prefix_length:]
+    return ".".join(map(str, segments)) or "body"
+
+
 def convert_pydantic_errors(
     errors: Sequence[Mapping[str, Any]], *, prefix_length: int = 0
 ) -> ValidationFailedError:
     """Name each field by its dotted path, without the first `prefix_length` segments."""
-    errors_by_field = {
-        ".".join(map(str, error["loc"][prefix_length:])) or "body": error for error in errors
-    }
+    errors_by_field = {_get_field_path(error, prefix_length): error for error in errors}
     return ValidationFailedError(
         "; ".join(f"{field}: {error['msg']}" for field, error in errors_by_field.items()),
         fields={field: error["type"] for field, error in errors_by_field.items()},

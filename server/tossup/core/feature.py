@@ -41,6 +41,5 @@ class Feature:
     client_events: Sequence[ClientEvent[Any]] = ()
     server_events: Sequence[ServerEvent[Any]] = ()
     connect_hooks: Sequence[SocketHook] = ()
-    disconnect_hooks: Sequence[SocketHook] = ()
     minute_jobs: Sequence[Job] = ()
     """Idempotent, and safe to run in several processes at once."""

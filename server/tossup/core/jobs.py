@@ -13,6 +13,6 @@ JOB_INTERVAL_SECONDS = 60
 async def run_job_periodically(runtime: Runtime, job: Job) -> None:
     """Run `job` until cancelled. Each job has its own loop, so a slow one delays no other."""
     while True:
-        interval = asyncio.ensure_future(asyncio.sleep(JOB_INTERVAL_SECONDS))
-        await run_side_effect(partial(job, Context(runtime)))
-        await interval
+        await asyncio.gather(
+            run_side_effect(partial(job, Context(runtime))), asyncio.sleep(JOB_INTERVAL_SECONDS)
+        )

@@ -2,13 +2,18 @@
 
 import unicodedata
 from typing import Annotated, Any
+from uuid import UUID
 
 import regex
+from fastapi import Path
 from pydantic import BaseModel, BeforeValidator, ConfigDict
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticCustomError
 
 _CONTROL_CHARACTER = regex.compile(r"[[\p{Cc}\p{Cs}]--\s]", regex.V1)
+# The time to normalize a run of combining marks is quadratic in its length.
+MAX_COMBINING_MARKS = 100
+_EXCESSIVE_MARKS = regex.compile(rf"\p{{M}}{{{MAX_COMBINING_MARKS + 1}}}")
 _INVISIBLE_TEXT = regex.compile(r"[\s\p{Default_Ignorable_Code_Point}]*")
 
 
@@ -31,6 +36,12 @@ def normalize_text(value: Any) -> Any:
         return value
     if _CONTROL_CHARACTER.search(value):
         raise PydanticCustomError("invalid_character", "Text must not contain control characters")
+    if _EXCESSIVE_MARKS.search(value):
+        raise PydanticCustomError(
+            "invalid_character",
+            "Text must have at most {maximum} combining marks in a row",
+            {"maximum": MAX_COMBINING_MARKS},
+        )
     if _INVISIBLE_TEXT.fullmatch(value):
         return ""
     return unicodedata.normalize("NFC", value.replace("\r\n", "\n")).strip()
@@ -47,4 +58,5 @@ def normalize_line(value: Any) -> Any:
 AS_TEXT = BeforeValidator(normalize_text)
 AS_LINE = BeforeValidator(normalize_line)
 
-Line = Annotated[str, AS_LINE]
+PathId = Annotated[UUID, Path(alias="id")]
+"""The `{id}` of a route's path, for a parameter with a more specific name."""

@@ -51,6 +51,10 @@ class SocketGateway:
         if rooms:
             await self.server.emit(event.name, payload.model_dump(mode="json"), to=rooms)
 
+    def is_connected(self, socket_id: str) -> bool:
+        """Unlike the other methods, this one knows only the sockets of this process."""
+        return bool(self.server.manager.is_connected(socket_id, "/"))
+
     async def disconnect(self, socket_ids: Iterable[str]) -> None:
         for socket_id in socket_ids:
             await self.server.disconnect(socket_id)

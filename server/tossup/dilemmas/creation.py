@@ -8,6 +8,7 @@ from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
+from tossup.auth.deletion_lock import lock_against_deletion
 from tossup.core.context import Context, Transaction
 from tossup.core.errors import create_field_error
 from tossup.core.rate_limits import RateLimit
@@ -43,6 +44,7 @@ async def create_dilemma(context: Context, *, author_id: UUID, body: DilemmaCrea
         closes_at=context.now + timedelta(hours=body.duration_hours),
     )
     async with context.begin() as transaction:
+        await lock_against_deletion(transaction, author_id)
         if (await transaction.execute(_INSERT_DILEMMA, dilemma.model_dump())).first():
             await _attach_media(transaction, dilemma, body)
             await _insert_options_and_tags(transaction, dilemma, body)

@@ -29,7 +29,6 @@ _LOCK_NEXT_FAN_OUT = (
         col(FanOut.last_user_id),
         col(FanOut.batch_count),
         col(Dilemma.author_id),
-        col(Dilemma.outcome_option_id),
         OPTIONS_JSON,
     )
     .join_from(FanOut, Dilemma)
@@ -104,7 +103,7 @@ async def send_next_batch(context: Context) -> bool:
 
 async def _notify_recipients(transaction: Transaction, fan_out: Any, user_ids: list[UUID]) -> None:
     if fan_out.kind is NotificationKind.OUTCOME:
-        actor_id, option_id = fan_out.author_id, fan_out.outcome_option_id
+        actor_id, option_id = fan_out.author_id, None
     else:
         leading_option_ids = find_leading_options(parse_option_counts(fan_out.options))
         actor_id = None

@@ -108,11 +108,10 @@ class ResultsPublisher:
 
     def _prune_subscriptions(self) -> dict[UUID, list[_Subscription]]:
         """Drop disconnected sockets, and return the remaining subscriptions by dilemma."""
-        manager = self._runtime.sockets.server.manager
         self._subscriptions_by_socket = {
             socket_id: subscriptions
             for socket_id, subscriptions in self._subscriptions_by_socket.items()
-            if subscriptions and manager.is_connected(socket_id, "/")
+            if subscriptions and self._runtime.sockets.is_connected(socket_id)
         }
         subscriptions_by_dilemma = defaultdict(list)
         for subscriptions in self._subscriptions_by_socket.values():

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlmodel import col
 
 from tossup.access.predicates import is_dilemma_published
@@ -26,13 +26,19 @@ async def erase_user_dilemmas(transaction: Transaction, user_id: UUID) -> None:
 
 
 async def _erase_dilemmas(transaction: Transaction, condition: ColumnElement[bool]) -> None:
+    # Ascending id is the order in which another account's erasure locks the same dilemmas.
     result = await transaction.execute(
-        update(Dilemma)
+        select(col(Dilemma.id))
         .where(condition, ~has_state(DilemmaState.DELETED))
-        .values(state=DilemmaState.DELETED, text="", tags=[], outcome_note=None)
-        .returning(col(Dilemma.id))
+        .order_by(col(Dilemma.id))
+        .with_for_update(key_share=True)
     )
     dilemma_ids = list(result.scalars())
+    await transaction.execute(
+        update(Dilemma)
+        .where(col(Dilemma.id).in_(dilemma_ids))
+        .values(state=DilemmaState.DELETED, text="", tags=[], outcome_note=None)
+    )
     await transaction.execute(
         update(Option).where(col(Option.dilemma_id).in_(dilemma_ids)).values(label="")
     )

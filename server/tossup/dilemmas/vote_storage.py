@@ -29,7 +29,7 @@ from tossup.models.base import STRING_ARRAY, UUID_ARRAY
 from tossup.models.dilemmas import Dilemma, DilemmaState, Option, ShareLink, Vote
 from tossup.models.notifications import NotificationKind
 from tossup.models.users import Gender, User
-from tossup.notifications.service import send_notification
+from tossup.notifications.service import notify_users
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -161,9 +161,9 @@ async def store_votes(
             if vote.sharer_id
         ),
     )
-    await send_notification(
+    await notify_users(
         transaction,
-        user_id=author_id,
+        user_ids=[author_id],
         kind=NotificationKind.VOTE,
         ref_id=dilemma_id,
         dilemma_id=dilemma_id,

@@ -52,12 +52,14 @@ router = APIRouter(tags=["media"])
 )
 async def upload_media(request: Request, viewer: ViewerDep, context: ContextDep) -> MediaItem:
     """Re-encode a photo, GIF or video. It is purged unless it is attached within 24 hours."""
-    await context.runtime.rate_limiter.consume(UPLOAD_RATE_LIMIT, viewer.id)
+    await context.runtime.rate_limiter.check(UPLOAD_RATE_LIMIT, viewer.id)
     try:
         async with request.form(max_files=1, max_fields=10) as form:
             file = form.get("file")
             if not isinstance(file, UploadFile):
                 raise create_field_error("file", "missing", "must be a multipart file")
+            # An interrupted transfer is free. A refused file counts, because it was decoded.
+            await context.runtime.rate_limiter.consume(UPLOAD_RATE_LIMIT, viewer.id)
             return await service.store_upload(context, user_id=viewer.id, source=file.file)
     except ClientDisconnect:
         raise CorruptMediaError from None

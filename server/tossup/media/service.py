@@ -10,20 +10,17 @@ from sqlalchemy import bindparam, select
 from sqlmodel import col
 
 from tossup.access.predicates import is_user_active
+from tossup.auth.deletion_lock import lock_against_deletion
 from tossup.core.context import Context
-from tossup.core.errors import NotFoundError, UnauthenticatedError
+from tossup.core.errors import NotFoundError
 from tossup.media import storage
 from tossup.media.encoding import EncodedMedia
 from tossup.media.pipelines import encode_media
 from tossup.media.schemas import MediaItem
 from tossup.media.storage import MAIN_FILE_NAMES, FileName, build_url
 from tossup.models.media import Media
-from tossup.models.users import User, UserStatus
+from tossup.models.users import User
 
-# The lock orders an upload and a concurrent account deletion, which must remove every file.
-_LOCK_UPLOADER = (
-    select(col(User.status)).where(col(User.id) == bindparam("user_id")).with_for_update(read=True)
-)
 _SELECT_SERVABLE = (
     select(col(Media.id))
     .join(User, col(User.id) == col(Media.uploader_id))
@@ -45,9 +42,7 @@ async def publish_media(
         **asdict(encoded),
     )
     async with context.begin() as transaction:
-        status = (await transaction.execute(_LOCK_UPLOADER, {"user_id": user_id})).scalar_one()
-        if status is UserStatus.DELETED:
-            raise UnauthenticatedError
+        await lock_against_deletion(transaction, user_id)
         await transaction.add(media)
         await asyncio.to_thread(
             storage.publish_directory, context.runtime.settings, media_id, output_directory

@@ -45,6 +45,10 @@ class Comment(SQLModel, table=True):
     """Orders comments as their score does. See `tossup.comments.ranking`."""
     has_earned_aura: bool = False
     """This comment earned the dilemma's author Aura, which deleting it reverses."""
+    is_deleted_with_account: bool = Field(
+        default=False, sa_column_kwargs={"server_default": "false"}
+    )
+    """The comment was visible when its author's account was deleted, and stays listed."""
     state: CommentState = Field(
         default=CommentState.VISIBLE, sa_type=create_enum_type(CommentState)
     )

@@ -12,10 +12,8 @@ from tossup.notifications.queries import build_notification, load_deliveries
 from tossup.notifications.schemas import NOTIFICATION_NEW, NotificationPublic
 
 
-async def deliver_notifications(
-    runtime: Runtime, notification_ids: list[UUID], *, is_push_allowed: bool
-) -> None:
-    push_gateway = runtime.services.push_gateway if is_push_allowed else None
+async def deliver_notifications(runtime: Runtime, notification_ids: list[UUID]) -> None:
+    push_gateway = runtime.services.push_gateway
     for row in await load_deliveries(Context(runtime), notification_ids):
         notification = build_notification(row)
         if push_gateway:

@@ -38,6 +38,9 @@ _dilemma_author = aliased(User)
 _recipient = aliased(User)
 
 _is_vote = col(Notification.kind) == inline_constant(NotificationKind.VOTE)
+_is_outcome = col(Notification.kind) == inline_constant(NotificationKind.OUTCOME)
+# The author can correct an outcome after its notifications were sent.
+_option_id = case((_is_outcome, Dilemma.outcome_option_id), else_=Notification.option_id)
 
 _SELECT_NOTIFICATIONS: AnySelect = (
     select(
@@ -63,7 +66,7 @@ _SELECT_NOTIFICATIONS: AnySelect = (
     .outerjoin(Dilemma, col(Dilemma.id) == Notification.dilemma_id)
     .outerjoin(_dilemma_author, col(_dilemma_author.id) == Dilemma.author_id)
     .outerjoin(Comment, col(Comment.id) == Notification.comment_id)
-    .outerjoin(Option, col(Option.id) == Notification.option_id)
+    .outerjoin(Option, col(Option.id) == _option_id)
 )
 
 _IS_VISIBLE = and_(

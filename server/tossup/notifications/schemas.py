@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field
+from pydantic import AfterValidator, AwareDatetime, Field
 
 from tossup.core.schemas import AS_LINE, Schema
 from tossup.core.socket import ServerEvent
@@ -37,8 +37,17 @@ class UnreadNotificationCount(Schema):
     count: int = Field(description="At most 100")
 
 
+def _check_utc_range(time: datetime) -> datetime:
+    try:
+        return time.astimezone(UTC)
+    except OverflowError:
+        raise ValueError("must be within the years 1 to 9999 in UTC") from None
+
+
 class NotificationReadRequest(Schema):
-    until: AwareDatetime = Field(description="`updatedAt` of the newest notification on screen")
+    until: Annotated[AwareDatetime, AfterValidator(_check_utc_range)] = Field(
+        description="`updatedAt` of the newest notification on screen"
+    )
 
 
 class PushTokenRegistration(Schema):

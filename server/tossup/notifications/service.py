@@ -16,10 +16,12 @@ from sqlalchemy import (
     case,
     delete,
     func,
+    literal_column,
     select,
     update,
 )
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from tossup.access.predicates import NOW, is_blocked_between, is_user_active
@@ -70,13 +72,26 @@ _GROUP_KEY = ["user_id", "kind", "ref_id"]
 _INSERT_ONCE = _insert.on_conflict_do_nothing(index_elements=_GROUP_KEY).returning(
     *_RETURNED_COLUMNS
 )
+# SQLAlchemy does not correlate a subquery of ON CONFLICT with the existing row.
+_group_user_id = literal_column("notifications.user_id", Uuid)
+_group_actor_id = literal_column("notifications.actor_id", Uuid)
+_group_actor = aliased(User)
+_is_group_actor_hidden = (
+    select(~is_user_active(_group_actor) | is_blocked_between(_group_user_id, _group_actor_id))
+    .where(col(_group_actor.id) == _group_actor_id)
+    .scalar_subquery()
+)
 _INSERT_OR_REGROUP = _insert.on_conflict_do_update(
     index_elements=_GROUP_KEY,
     set_={
         "actor_id": _insert.excluded.actor_id,
         "updated_at": _insert.excluded.updated_at,
         "is_read": False,
-        "event_count": case((col(Notification.is_read), 1), else_=Notification.event_count + 1),
+        # A row with a hidden actor is not listed, so its recipient cannot have marked it read.
+        "event_count": case(
+            (col(Notification.is_read) | _is_group_actor_hidden, 1),
+            else_=Notification.event_count + 1,
+        ),
     },
 ).returning(*_RETURNED_COLUMNS)
 
@@ -92,7 +107,6 @@ async def notify_users(
     comment_id: UUID | None = None,
     option_id: UUID | None = None,
     rank: Rank | None = None,
-    is_push_allowed: bool = True,
 ) -> None:
     """Store a notification for each user, and deliver it after the commit.
 
@@ -119,18 +133,8 @@ async def notify_users(
     ]
     if notification_ids:
         transaction.after_commit(
-            partial(
-                deliver_notifications,
-                transaction.runtime,
-                notification_ids,
-                is_push_allowed=is_push_allowed,
-            )
+            partial(deliver_notifications, transaction.runtime, notification_ids)
         )
-
-
-async def send_notification(transaction: Transaction, *, user_id: UUID, **fields: Any) -> None:
-    """Call `notify_users` for one user."""
-    await notify_users(transaction, user_ids=[user_id], **fields)
 
 
 async def mark_notifications_read(context: Context, *, user_id: UUID, until: datetime) -> None:

@@ -32,7 +32,7 @@ from tossup.models.aura import AuraKind
 from tossup.models.notifications import NotificationKind
 from tossup.models.relationships import Follow
 from tossup.models.users import User
-from tossup.notifications.service import send_notification
+from tossup.notifications.service import notify_users
 from tossup.relationships.errors import OwnAccountError
 from tossup.users.locks import lock_users
 
@@ -76,9 +76,9 @@ async def follow_user(transaction: Transaction, *, follower_id: UUID, followee_i
     await transaction.runtime.rate_limiter.consume(FOLLOW_LIMIT, follower_id)
     await _update_counters(transaction, [(follower_id, followee_id)], delta=1)
     if await award_aura(transaction, _build_award(follower_id, followee_id)):
-        await send_notification(
+        await notify_users(
             transaction,
-            user_id=followee_id,
+            user_ids=[followee_id],
             kind=NotificationKind.FOLLOW,
             ref_id=followee_id,
             actor_id=follower_id,

@@ -1,8 +1,7 @@
 import { createUserWith49Aura, postComment } from '../support/aura'
 import { castVotes, recordOutcome } from '../support/dilemmas'
-import { defineScreenshots } from '../support/screenshots'
+import { ALL_STATES, defineScreenshots, setUpNewUser } from '../support/screenshots'
 
-const ALL_STATES = ['default', 'small', 'loading', 'error', 'offline']
 const CELEBRATION_DURATION_MS = 1200
 
 /** Opens the Insights of the first test account's dilemma whose text starts with `textPrefix`. */
@@ -35,7 +34,8 @@ async function setUpEveryNotification(backend) {
 
 defineScreenshots('ladder', { path: '/ladder', states: ALL_STATES })
 defineScreenshots('ladder-all-time-spanish', {
-  setUp: async (backend) => ({ user: await backend.createUser(), path: '/ladder' }),
+  path: '/ladder',
+  setUp: setUpNewUser,
   appOptions: { locale: 'es-ES' },
   interact: (page) => page.getByRole('tab', { name: 'Desde siempre' }).click(),
   states: ['small'],
@@ -76,12 +76,14 @@ defineScreenshots('notifications', {
 })
 defineScreenshots('notifications-push-invitation', { path: '/notifications', states: ['default'] })
 defineScreenshots('notifications-empty', {
-  setUp: async (backend) => ({ user: await backend.createUser(), path: '/notifications' }),
+  path: '/notifications',
+  setUp: setUpNewUser,
   states: ['default'],
 })
 defineScreenshots('notification-settings', {
   path: '/settings/notifications',
   appOptions: { settings: { pushPermission: 'denied' } },
+  states: ['default', 'longest'],
 })
 
 defineScreenshots('share-link-signed-out', {
@@ -90,5 +92,18 @@ defineScreenshots('share-link-signed-out', {
 defineScreenshots('share-link-unavailable', {
   path: '/s/unknown',
   interact: (page) => page.getByText('This link doesn’t work anymore').waitFor(),
+  states: ['default'],
+})
+defineScreenshots('share-link', { path: '/s/unknown', states: ['loading', 'error'] })
+defineScreenshots('ladder-empty', {
+  path: '/ladder',
+  setUp: setUpNewUser,
+  async interact(page, { backend }) {
+    await page.route(`${backend.url}/ladder*`, async (route) => {
+      const response = await route.fetch()
+      await route.fulfill({ response, json: { ...(await response.json()), items: [] } })
+    })
+    await page.getByRole('tab', { name: 'All time' }).click()
+  },
   states: ['default'],
 })

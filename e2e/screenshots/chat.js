@@ -8,12 +8,9 @@ import {
 } from '../support/chat'
 import { chooseFiles, createMediaFiles } from '../support/mediaFiles'
 import { setOffline } from '../support/network'
-import { defineScreenshots } from '../support/screenshots'
+import { ALL_STATES, defineScreenshots, pressButtons, setUpNewUser } from '../support/screenshots'
 
-const ONLY_DEFAULT = ['default']
 const LONG_NAME = 'The extremely official Saturday lake committee 🏊'
-
-const pressButton = (page, name) => page.getByRole('button', { name }).click()
 
 /** Opens the first seeded conversation in `state` that matches `predicate`. */
 function openSeededChat(predicate, { state = 'active', suffix = '' } = {}) {
@@ -27,22 +24,21 @@ function openSeededChat(predicate, { state = 'active', suffix = '' } = {}) {
 const isGroup = ({ kind }) => kind === 'group'
 const isDirectWith = (handle) => (chat) =>
   !isGroup(chat) && chat.members.some((member) => member.handle === handle)
-const createNewUser = async (backend) => ({ user: await backend.createUser() })
 
 defineScreenshots('messages', {
   path: '/messages',
-  states: ['default', 'small', 'loading', 'error'],
+  states: ALL_STATES,
 })
 defineScreenshots('messages-empty', {
   path: '/messages',
-  setUp: createNewUser,
-  states: ONLY_DEFAULT,
+  setUp: setUpNewUser,
+  states: ['default'],
 })
-defineScreenshots('requests', { path: '/requests' })
+defineScreenshots('requests', { path: '/requests', states: ALL_STATES })
 defineScreenshots('requests-empty', {
   path: '/requests',
-  setUp: createNewUser,
-  states: ONLY_DEFAULT,
+  setUp: setUpNewUser,
+  states: ['default'],
 })
 defineScreenshots('request-chat', {
   setUp: openSeededChat(({ lastMessage }) => lastMessage.media, { state: 'request' }),
@@ -51,11 +47,11 @@ defineScreenshots('request-chat', {
 defineScreenshots('group-chat', {
   setUp: openSeededChat(isGroup),
   requests: /\/messages$/,
-  states: ['default', 'small', 'loading', 'error'],
+  states: ALL_STATES,
 })
 defineScreenshots('direct-chat', {
   setUp: openSeededChat(isDirectWith('mara_k')),
-  states: ONLY_DEFAULT,
+  states: ['default'],
 })
 defineScreenshots('chat-offline', {
   setUp: openSeededChat(isDirectWith('theo')),
@@ -64,26 +60,26 @@ defineScreenshots('chat-offline', {
     await setOffline(page, true)
     await sendText(page, 'Piano. Final answer')
   },
-  states: ONLY_DEFAULT,
+  states: ['default'],
 })
 defineScreenshots('message-menu', {
   setUp: openSeededChat(isGroup),
   async interact(page, { state }) {
     await openMessageMenu(page, 'Wear both')
-    if (state === 'small') await pressButton(page, 'More reactions')
+    if (state === 'small') await pressButtons('More reactions')(page)
   },
 })
 defineScreenshots('chat-composer', {
   setUp: openSeededChat(isDirectWith('omar')),
   async interact(page) {
     await swipeMessage(page, 'Still on for dinner?')
-    await pressButton(page, 'Attach')
+    await pressButtons('Attach')(page)
     const files = createMediaFiles(['landscape-city', 'cake-lemon'])
     await chooseFiles(page, page.getByRole('button', { name: 'Photo or GIF' }), files)
     await page.getByRole('button', { name: 'Remove picture 2' }).waitFor()
     await page.getByRole('textbox').fill('Which of these two places?')
   },
-  states: ONLY_DEFAULT,
+  states: ['default'],
 })
 defineScreenshots('chat-long-text', {
   async setUp(backend) {
@@ -104,20 +100,56 @@ defineScreenshots('chat-empty', {
     const [user, peer] = await createUsers(backend, ['Ana', 'Ben'])
     return { user, path: `/chats/${(await createChat(backend, user, [peer])).id}` }
   },
-  states: ONLY_DEFAULT,
+  states: ['default'],
 })
 
-defineScreenshots('members', { setUp: openSeededChat(isGroup, { suffix: '/members' }) })
+defineScreenshots('members', {
+  setUp: openSeededChat(isGroup, { suffix: '/members' }),
+  states: ALL_STATES,
+})
+defineScreenshots('add-members', {
+  setUp: openSeededChat(isGroup, { suffix: '/add-members' }),
+  states: ALL_STATES,
+})
+defineScreenshots('group-menu', {
+  setUp: openSeededChat(isGroup),
+  interact: pressButtons('Chat options'),
+  states: ['default'],
+})
+defineScreenshots('group-rename', {
+  setUp: openSeededChat(isGroup),
+  interact: pressButtons('Chat options', 'Rename'),
+})
+defineScreenshots('group-leave', {
+  setUp: openSeededChat(isGroup, { suffix: '/members' }),
+  interact: pressButtons('Leave group'),
+  states: ['default'],
+})
+defineScreenshots('chat-attach-menu', {
+  setUp: openSeededChat(isGroup),
+  interact: pressButtons('Attach'),
+  states: ['default'],
+})
+defineScreenshots('chat-not-found', {
+  path: '/chats/00000000-0000-4000-8000-000000000000',
+  states: ['default'],
+})
 defineScreenshots('dilemma-picker', {
   setUp: openSeededChat(isGroup, { suffix: '/dilemmas' }),
-  states: ONLY_DEFAULT,
+  states: ALL_STATES,
 })
-defineScreenshots('new-chat', {
+defineScreenshots('new-chat', { path: '/chats/new', states: ALL_STATES })
+defineScreenshots('new-chat-empty', {
+  path: '/chats/new',
+  setUp: setUpNewUser,
+  states: ['default'],
+})
+defineScreenshots('new-group', {
   path: '/chats/new',
   async interact(page, { state }) {
     await page.getByRole('checkbox').nth(0).click()
     await page.getByRole('checkbox').nth(1).click()
-    if (state === 'small') await pressButton(page, 'Name your group')
+    if (state === 'small') await pressButtons('Name your group')(page)
   },
 })
 defineScreenshots('send-to-chat', {
@@ -126,6 +158,8 @@ defineScreenshots('send-to-chat', {
     const { data } = await user.api.getFeed({ tab: 'for_you' })
     return { user, path: `/dilemmas/${data.items[0].id}/send` }
   },
-  interact: (page) => page.getByRole('checkbox').first().click(),
-  states: ONLY_DEFAULT,
+  async interact(page, { state }) {
+    if (!['loading', 'error'].includes(state)) await page.getByRole('checkbox').first().click()
+  },
+  states: ALL_STATES,
 })

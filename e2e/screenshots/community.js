@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
+import { LONGEST_NAME } from '../support/longestText'
 import { setOffline } from '../support/network'
-import { defineScreenshots } from '../support/screenshots'
-
-const ALL_STATES = ['default', 'small', 'loading', 'error', 'offline']
-const ONE_STATE = ['default']
-const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff I'
+import { ALL_STATES, defineScreenshots, pressButtons, setUpNewUser } from '../support/screenshots'
 
 const search = (text) => async (page) => {
   await page.getByRole('searchbox').fill(text)
@@ -31,7 +28,12 @@ async function sendComment(page, text) {
   await page.getByRole('button', { name: 'Send comment' }).click()
 }
 
-defineScreenshots('comments', { setUp: setUpDiscussion })
+defineScreenshots('comments', { setUp: setUpDiscussion, states: ['default', 'small', 'longest'] })
+defineScreenshots('comment-menu', {
+  setUp: setUpDiscussion,
+  interact: pressButtons('More actions for June’s comment'),
+  states: ['default'],
+})
 defineScreenshots('comments-empty', {
   setUp: setUpNewDilemma,
   states: ['default', 'loading', 'error'],
@@ -49,7 +51,7 @@ defineScreenshots('comments-reply', {
   },
 })
 defineScreenshots('comments-queued', {
-  states: ONE_STATE,
+  states: ['default'],
   async setUp(backend) {
     const { user, id, path } = await setUpNewDilemma(backend)
     const postComment = async (text, parentId) =>
@@ -78,22 +80,69 @@ defineScreenshots('profile-longest', {
     return { user, path: `/users/${user.handle}` }
   },
 })
-defineScreenshots('profile-missing', { path: '/users/nobody', states: ONE_STATE })
-defineScreenshots('followers', { path: '/users/theo/followers' })
+defineScreenshots('profile-menu', {
+  path: '/users/theo',
+  interact: pressButtons(/^More$/),
+  states: ['default'],
+})
+defineScreenshots('profile-block', {
+  path: '/users/theo',
+  interact: pressButtons(/^More$/, 'Block @theo'),
+  states: ['default'],
+})
+defineScreenshots('profile-missing', { path: '/users/nobody', states: ['default'] })
+defineScreenshots('followers', { path: '/users/theo/followers', states: ALL_STATES })
+defineScreenshots('following', { path: '/users/theo/following', states: ALL_STATES })
+for (const list of ['followers', 'following']) {
+  defineScreenshots(`${list}-empty`, {
+    async setUp(backend) {
+      const user = await backend.createUser()
+      return { user, path: `/users/${user.handle}/${list}` }
+    },
+    states: ['default'],
+  })
+}
 
 defineScreenshots('search', { path: '/search', states: ALL_STATES })
-defineScreenshots('search-mixed', { path: '/search', interact: search('m'), states: ONE_STATE })
-defineScreenshots('search-tag', { path: '/search', interact: search('#travel'), states: ONE_STATE })
-defineScreenshots('search-empty', { path: '/search', interact: search('xyz'), states: ONE_STATE })
-defineScreenshots('tag-empty', { path: '/tags/knots', states: ONE_STATE })
+defineScreenshots('search-mixed', { path: '/search', interact: search('m'), states: ['default'] })
+defineScreenshots('search-tag', {
+  path: '/search',
+  interact: search('#travel'),
+  states: ['default'],
+})
+defineScreenshots('search-empty', { path: '/search', interact: search('xyz'), states: ['default'] })
+defineScreenshots('tag', { path: '/tags/travel', states: ALL_STATES })
+defineScreenshots('tag-empty', { path: '/tags/knots', states: ['default'] })
 
-defineScreenshots('settings', { path: '/settings' })
-defineScreenshots('settings-account', { path: '/settings/account', states: ONE_STATE })
-defineScreenshots('settings-edit-profile', { path: '/settings/edit-profile' })
-defineScreenshots('settings-appearance', { path: '/settings/appearance', states: ONE_STATE })
+defineScreenshots('settings', { path: '/settings', states: ['default', 'longest', 'offline'] })
+defineScreenshots('settings-account', { path: '/settings/account', states: ['default', 'longest'] })
+defineScreenshots('settings-edit-profile', {
+  path: '/settings/edit-profile',
+  states: ['default', 'longest'],
+})
+defineScreenshots('settings-photo-menu', {
+  path: '/settings/edit-profile',
+  interact: pressButtons(/^(Add|Change) photo/),
+  states: ['default'],
+})
+defineScreenshots('settings-other-devices', {
+  path: '/settings/account',
+  async setUp(backend) {
+    await backend.signInTestAccount()
+  },
+  interact: pressButtons('Sign out of other devices'),
+  states: ['default'],
+})
+defineScreenshots('settings-language', { path: '/settings/language', states: ['default'] })
+defineScreenshots('settings-blocked-empty', {
+  path: '/settings/blocked',
+  setUp: setUpNewUser,
+  states: ['default'],
+})
+defineScreenshots('settings-appearance', { path: '/settings/appearance', states: ['default'] })
 defineScreenshots('settings-blocked', {
   path: '/settings/blocked',
-  states: ONE_STATE,
+  states: ALL_STATES,
   async setUp(backend) {
     const user = await backend.createUser()
     for (const handle of ['ben_o', 'ines']) await user.api.blockUser({ handle })

@@ -1,13 +1,11 @@
 import { castVotes, getCard, recordOutcome } from '../support/dilemmas'
 import { createMediaFiles } from '../support/mediaFiles'
 import { setOffline } from '../support/network'
-import { defineScreenshots } from '../support/screenshots'
+import { ALL_STATES, defineScreenshots, pressButtons, setUpNewUser } from '../support/screenshots'
 
-const ALL_STATES = ['default', 'small', 'loading', 'error', 'offline']
 const LONG_SENTENCE = 'Should I take the job in another city or stay close to everyone I know? '
 
 const repeatToLength = (text, length) => text.repeat(length).slice(0, length).trim()
-const pressButton = (name) => (page) => page.getByRole('button', { name }).first().click()
 
 /** Returns a `setUp` that opens a new dilemma as its author, a voter, or someone yet to vote. */
 function setUpDilemma({
@@ -43,7 +41,6 @@ function setUpDilemma({
   }
 }
 
-const setUpNewUser = async (backend) => ({ user: await backend.createUser() })
 const closeDilemma = (author, { id }) => author.api.closeDilemma({ id })
 async function hideDilemma(_author, { id }, backend) {
   const target = { targetKind: 'dilemma', targetId: id }
@@ -72,7 +69,7 @@ defineScreenshots('feed-following-empty', {
 })
 defineScreenshots('feed-menu', {
   path: '/',
-  interact: pressButton('More actions'),
+  interact: pressButtons('More actions'),
   states: ['default'],
 })
 
@@ -87,7 +84,7 @@ defineScreenshots('dilemma-outcome', {
 })
 defineScreenshots('dilemma-verdict', {
   setUp: setUpDilemma({ viewer: 'voter', counts: [1, 2] }),
-  interact: pressButton(/^Too early to tell/),
+  interact: pressButtons(/^Too early to tell/),
   states: ['default'],
 })
 defineScreenshots('dilemma-pending', {
@@ -95,7 +92,7 @@ defineScreenshots('dilemma-pending', {
   async interact(page, { dilemma }) {
     await getCard(page, dilemma).waitFor()
     await setOffline(page, true)
-    await pressButton('Copenhagen')(page)
+    await pressButtons('Copenhagen')(page)
   },
   states: ['default'],
 })
@@ -128,7 +125,12 @@ defineScreenshots('dilemma-longest', {
 defineScreenshots('dilemma-author', { setUp: setUpDilemma({ viewer: 'author', counts: [2, 1] }) })
 defineScreenshots('dilemma-end-voting', {
   setUp: setUpDilemma({ viewer: 'author' }),
-  interact: pressButton(/^End voting now/),
+  interact: pressButtons(/^End voting now/),
+  states: ['default'],
+})
+defineScreenshots('dilemma-delete', {
+  setUp: setUpDilemma({ viewer: 'author' }),
+  interact: pressButtons('More actions', 'Delete dilemma'),
   states: ['default'],
 })
 defineScreenshots('dilemma-outcome-invitation', {
@@ -138,7 +140,7 @@ defineScreenshots('dilemma-outcome-invitation', {
 defineScreenshots('dilemma-outcome-sheet', {
   setUp: setUpDilemma({ viewer: 'author', prepare: closeDilemma }),
   async interact(page) {
-    await pressButton('Share your decision')(page)
+    await pressButtons('Share your decision')(page)
     await page.getByRole('radio', { name: 'Lisbon' }).click()
   },
 })

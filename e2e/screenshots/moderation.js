@@ -1,13 +1,11 @@
+import { LONGEST_NAME } from '../support/longestText'
 import { reportTarget, suspendUser } from '../support/moderation'
-import { defineScreenshots } from '../support/screenshots'
+import { ALL_STATES, defineScreenshots, pressButtons } from '../support/screenshots'
 
-const ALL_STATES = ['default', 'small', 'loading', 'error', 'offline']
-const LONGEST_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff I'
 const LONGEST_TEXT = 'You kept posting the same advertisement after we hid it. '
   .repeat(9)
   .slice(0, 500)
 
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click()
 const signInModerator = async (backend) => ({ user: await backend.signInTestAccount('moderator') })
 
 async function setUpReport(backend) {
@@ -20,10 +18,7 @@ async function setUpReport(backend) {
 function defineReportStep(name, buttonNames) {
   defineScreenshots(name, {
     setUp: setUpReport,
-    async interact(page) {
-      for (const buttonName of ['More', 'Report', ...buttonNames])
-        await pressButton(page, buttonName)
-    },
+    interact: pressButtons('More', 'Report', ...buttonNames),
   })
 }
 
@@ -61,14 +56,14 @@ defineScreenshots('moderation-queue-empty', {
 defineScreenshots('moderation-suspend', {
   path: '/moderation',
   setUp: signInModerator,
-  interact: (page) => pressButton(page, 'Suspend user'),
+  interact: pressButtons('Suspend user'),
 })
 defineScreenshots('moderation-queue-decided', {
   path: '/moderation',
   states: ['default'],
   setUp: signInModerator,
   async interact(page) {
-    await pressButton(page, 'Dismiss')
+    await pressButtons('Dismiss')(page)
     await page.getByText('Reports dismissed').waitFor()
   },
 })
@@ -87,7 +82,7 @@ defineScreenshots('moderation-evidence', {
   path: '/moderation',
   states: ['default'],
   setUp: signInModerator,
-  interact: (page) => pressButton(page, /photo 1 of 2/i),
+  interact: pressButtons(/photo 1 of 2/i),
 })
 defineScreenshots('moderation-log', {
   path: '/moderation/log',
@@ -108,7 +103,7 @@ defineReportStep('report-sent', [/Harassment/, 'Send report'])
 
 defineScreenshots('suspended', {
   path: '/',
-  states: ['default', 'small', 'loading', 'error'],
+  states: ['default', 'longest', 'loading', 'error'],
   requests: /^\/account\/status/,
   async setUp(backend) {
     const user = await backend.createUser()
@@ -116,7 +111,7 @@ defineScreenshots('suspended', {
     return { user }
   },
 })
-defineScreenshots('guidelines', { path: '/guidelines' })
+defineScreenshots('guidelines', { path: '/guidelines', states: ['default', 'longest'] })
 defineScreenshots('guidelines-end', {
   path: '/guidelines',
   states: ['default'],
@@ -128,19 +123,22 @@ defineScreenshots('forgot-password-code', {
   path: '/forgot-password?email=nina@example.com',
   setUp: () => ({ user: null }),
   async interact(page) {
-    await pressButton(page, 'I already have a code')
+    await pressButtons('I already have a code')(page)
     await page.getByLabel('6-digit code').fill('123456')
     await page.getByLabel('New password', { exact: true }).fill('a brand new password')
-    await pressButton(page, 'Save and sign in')
+    await pressButtons('Save and sign in')(page)
   },
 })
-defineScreenshots('change-password', { path: '/settings/password' })
-defineScreenshots('delete-account', { path: '/settings/delete-account' })
+defineScreenshots('change-password', { path: '/settings/password', states: ['default', 'longest'] })
+defineScreenshots('delete-account', {
+  path: '/settings/delete-account',
+  states: ['default', 'longest'],
+})
 defineScreenshots('delete-account-confirmation', {
   path: '/settings/delete-account',
-  interact: (page) => pressButton(page, 'Delete my account'),
+  interact: pressButtons('Delete my account'),
 })
-defineScreenshots('account-security', { path: '/settings/account', states: ['default'] })
+defineScreenshots('moderation-forbidden', { path: '/moderation', states: ['default'] })
 defineScreenshots('moderator-settings', {
   path: '/settings',
   setUp: signInModerator,

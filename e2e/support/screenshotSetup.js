@@ -10,7 +10,7 @@ import { SCREENSHOT_DIRECTORY } from './paths'
 
 const SHEET_DIRECTORY = path.join(SCREENSHOT_DIRECTORY, 'sheets')
 const COLUMN_COUNT = 6
-const PICTURES_PER_SHEET = Number(process.env.SCREENSHOTS_PER_SHEET ?? COLUMN_COUNT)
+const PICTURES_PER_SHEET = Number(process.env.SCREENSHOTS_PER_SHEET ?? 2 * COLUMN_COUNT)
 const SCALE = Number(process.env.SCREENSHOT_SCALE ?? 1)
 
 function listPictures(startTimeMs) {

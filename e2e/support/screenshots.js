@@ -2,12 +2,13 @@ import path from 'node:path'
 
 import { findAccessibilityViolations } from './accessibility'
 import { expect, test } from './fixtures'
+import { respondWithLongestText } from './longestText'
 import { setOffline } from './network'
 import { SCREENSHOT_DIRECTORY } from './paths'
 import { VIEWPORTS } from './viewports'
 import { waitUntilSettled } from './waitUntilSettled'
 
-const THEME_CHANGE_DURATION_MS = 300
+const THEME_CHANGE_DURATION_MS = 150
 // Requests that the app's frame needs in every state.
 const FRAME_REQUEST_PATTERN = /^\/(health|account|media\/.*)$/
 
@@ -28,8 +29,14 @@ const respondWithError = (route) =>
 /** How each state is brought about, before the page loads and after the scenario's interaction. */
 const STATES = {
   default: {},
-  small: { viewport: VIEWPORTS.small },
-  loading: { handleRoute: () => {}, isLoading: true },
+  small: { contextOptions: { viewport: VIEWPORTS.small } },
+  longest: {
+    contextOptions: { viewport: VIEWPORTS.small, locale: 'es-ES' },
+    requests: /^\/(?!media\/|socket\.io)/,
+    handleRoute: respondWithLongestText,
+  },
+  // A skeleton that does not pulse leaves the processor to axe.
+  loading: { contextOptions: { reducedMotion: 'reduce' }, handleRoute: () => {}, isLoading: true },
   error: {
     handleRoute: respondWithError,
     finish: (page) =>
@@ -51,11 +58,13 @@ const STATES = {
   },
 }
 
+export const ALL_STATES = Object.keys(STATES)
+
 async function captureColorSchemes(page, fileStem) {
   const area = path.basename(test.info().titlePath[0], '.js')
   for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme })
-    await page.waitForTimeout(THEME_CHANGE_DURATION_MS)
+    if (colorScheme === 'dark') await page.waitForTimeout(THEME_CHANGE_DURATION_MS)
     const fileName = `${fileStem}.${colorScheme}.png`
     await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, area, fileName) })
     // Only colours differ between the two schemes.
@@ -73,13 +82,13 @@ async function captureColorSchemes(page, fileStem) {
  * @param {(backend: object) => Promise<object>} [scenario.setUp] Creates data. It can return `user`
  *   (default: the first test account; null: signed out), `path`, and values for `interact`.
  * @param {(page: object, data: object) => Promise<void>} [scenario.interact] Runs before the capture.
- * @param {('default' | 'small' | 'loading' | 'error' | 'offline')[]} [scenario.states]
+ * @param {('default' | 'small' | 'longest' | 'loading' | 'error' | 'offline')[]} [scenario.states]
  * @param {RegExp} [scenario.requests] The API paths that stall or fail in `loading` and `error`.
  * @param {boolean} [scenario.isLoading] Set when `interact` leaves a skeleton or spinner showing.
  * @param {object} [scenario.appOptions] Options for `openApp`, such as `locale` or `settings`.
  */
 export function defineScreenshots(name, scenario) {
-  const { setUp, interact, requests, appOptions, states = ['default', 'small'] } = scenario
+  const { setUp, interact, appOptions, states = ['default', 'small'] } = scenario
 
   test(name, async ({ backend, openApp }) => {
     const data = { path: scenario.path, ...(await setUp?.(backend)) }
@@ -87,10 +96,11 @@ export function defineScreenshots(name, scenario) {
 
     const selectedStates = process.env.SCREENSHOT_STATES?.split(',') ?? states
     for (const state of states.filter((candidate) => selectedStates.includes(candidate))) {
-      const { viewport = VIEWPORTS.regular, handleRoute, finish, isLoading } = STATES[state]
+      const { contextOptions, handleRoute, finish, isLoading } = STATES[state]
+      const requests = STATES[state].requests ?? scenario.requests
       const page = await openApp(data.user, data.path, {
         ...appOptions,
-        viewport,
+        ...contextOptions,
         beforeLoad: (newPage) =>
           handleRoute && interceptRequests(newPage, { backend, requests }, handleRoute),
       })
@@ -98,7 +108,18 @@ export function defineScreenshots(name, scenario) {
       await finish?.(page)
       await waitUntilSettled(page, { isLoading: isLoading || scenario.isLoading })
       await captureColorSchemes(page, `${name}.${state}`)
-      await page.close()
+      await page.unrouteAll({ behavior: 'ignoreErrors' })
+      await page.context().close()
     }
   })
 }
+
+/** Returns an `interact` that presses the first button with each of `names`, in order. */
+export function pressButtons(...names) {
+  return async (page) => {
+    for (const name of names) await page.getByRole('button', { name }).first().click()
+  }
+}
+
+/** A `setUp` for empty states. */
+export const setUpNewUser = async (backend) => ({ user: await backend.createUser() })

@@ -1,6 +1,10 @@
 import { ExpoRoot } from 'expo-router'
+import * as SplashScreen from 'expo-splash-screen'
 
 import { AppProviders } from './components/providers/AppProviders'
+
+// The root layout hides it. That module loads only after the providers have drawn an empty frame.
+SplashScreen.preventAutoHideAsync()
 
 const routeContext = require.context('./app')
 

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
+import { Modal, Platform } from 'react-native'
 
 import { AURA_RULES } from '../support/factories/aura'
 import { buildNotification } from '../support/factories/notifications'
@@ -30,6 +31,15 @@ test('a new rank is celebrated with a haptic and the next goal', async () => {
   expect(queryCelebration()).toBeOnTheScreen()
   expect(screen.getByText('200 Aura to Known')).toBeOnTheScreen()
   expect(services.haptics.playSuccess).toHaveBeenCalledTimes(1)
+})
+
+test('the celebration presents no native modal on iOS, where another may be open', async () => {
+  await renderApp('/ladder', { account })
+
+  await receiveAccountChange(promotedAccount)
+
+  const visibleModals = screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible)
+  expect(visibleModals).toHaveLength(Platform.OS === 'ios' ? 0 : 1)
 })
 
 test('the rank that an account signs in with is not celebrated', async () => {

@@ -1,6 +1,7 @@
 import 'expo-router/testing-library'
 
 import { render, screen, userEvent } from '@testing-library/react-native'
+import { router } from 'expo-router'
 
 import { Root } from '../../src/Root'
 import { setOnline } from '../support/device'
@@ -26,6 +27,20 @@ test('a first launch opens Welcome', async () => {
   render(<Root services={createServices()} />)
 
   expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen()
+})
+
+test('the push that launched the app opens its screen above the feed', async () => {
+  const launchTaps = [{ kind: 'vote', dilemmaId: dilemma.id }]
+  function subscribeToTaps(onTap) {
+    launchTaps.splice(0).forEach((data) => onTap(data))
+    return () => {}
+  }
+
+  await renderApp('/', { account, services: { push: { subscribeToTaps } } })
+  await flushUpdates()
+
+  expect(screen).toHavePathname(`/dilemmas/${dilemma.id}`)
+  expect(router.canGoBack()).toBe(true)
 })
 
 test('a warm start shows the cached feed before any request returns', async () => {

@@ -10,7 +10,7 @@ import { useAccountPreference } from '../../src/hooks/useAccountPreference'
 import { useDraft } from '../../src/hooks/useDraft'
 import { usePreference } from '../../src/hooks/usePreference'
 import { queueHandlers } from '../../src/store/offlineQueue/handlers'
-import { setOnline } from '../support/device'
+import { setAppState, setOnline } from '../support/device'
 import { buildAccount, buildCredentials } from '../support/factories/users'
 import { apiError, network, networkError } from '../support/network'
 import { killApp, renderAppHook } from '../support/render'
@@ -128,6 +128,9 @@ describe('a 401', () => {
 })
 
 describe('sign-out', () => {
+  const listRevokedTokens = () =>
+    network.requests('signOut').map(({ headers }) => headers.Authorization)
+
   beforeEach(() => network.on('signOut', null))
 
   test('revokes the session', async () => {
@@ -146,6 +149,45 @@ describe('sign-out', () => {
     await answerSignOut(result)
 
     expect(result.current.isSignedIn).toBe(false)
+  })
+
+  test('while offline revokes the session when the connection returns', async () => {
+    const { result, services } = await launchApp()
+    await setOnline(false)
+    await answerSignOut(result)
+    expect(network.requests('signOut')).toEqual([])
+
+    await setOnline(true)
+    await flushUpdates()
+
+    expect(listRevokedTokens()).toEqual(['Bearer token-of-nia'])
+    expect(await services.revocationStorage.get()).toBeNull()
+  })
+
+  test('that failed is repeated on the return to the foreground', async () => {
+    network.on('signOut', networkError())
+    const { result, services } = await launchApp()
+    await answerSignOut(result)
+    expect(await services.revocationStorage.get()).toContain('token-of-nia')
+    await setAppState('background')
+    network.on('signOut', null)
+
+    await setAppState('active')
+    await flushUpdates()
+
+    expect(await services.revocationStorage.get()).toBeNull()
+  })
+
+  test('left from an earlier launch is dropped on a 401, and the current session stays', async () => {
+    network.on('signOut', apiError(401, 'unauthenticated'))
+    const revocationStorage = { get: async () => JSON.stringify(['expired-token']) }
+
+    const { result, services } = await launchApp({ services: { revocationStorage } })
+    await flushUpdates()
+
+    expect(listRevokedTokens()).toEqual(['Bearer expired-token'])
+    expect(services.revocationStorage.remove).toHaveBeenCalled()
+    expect(result.current.isSignedIn).toBe(true)
   })
 
   test('says how many items are unsent, and can be cancelled', async () => {

@@ -27,6 +27,7 @@ export function createServices(credentials = null) {
   return {
     serverUrl: SERVER_URL,
     tokenStorage: createTokenStorage(credentials && JSON.stringify(credentials)),
+    revocationStorage: createTokenStorage(null),
     DatePicker: FakeDatePicker,
     systemAppearance: { set: jest.fn() },
     systemSettings: { open: resolveWith() },

@@ -11,11 +11,11 @@ import storageKeys from './storageKeys.json'
 
 const doNothing = async () => {}
 
-const tokenStorage = {
-  get: async () => localStorage.getItem(storageKeys.sessionToken),
-  set: async (token) => localStorage.setItem(storageKeys.sessionToken, token),
-  remove: async () => localStorage.removeItem(storageKeys.sessionToken),
-}
+const createStorage = (key) => ({
+  get: async () => localStorage.getItem(key),
+  set: async (value) => localStorage.setItem(key, value),
+  remove: async () => localStorage.removeItem(key),
+})
 
 const sharing = {
   async shareLink({ url }) {
@@ -61,11 +61,12 @@ export async function createBrowserServices() {
     localFiles: await createBrowserFiles(),
     mediaPicker,
     push,
+    revocationStorage: createStorage(storageKeys.pendingRevocations),
     sharing,
     systemAppearance: { set: doNothing },
     systemSettings: {
       open: async () => window.alert('On a phone this opens the system settings.'),
     },
-    tokenStorage,
+    tokenStorage: createStorage(storageKeys.sessionToken),
   }
 }

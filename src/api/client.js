@@ -11,7 +11,7 @@ export const REQUEST_TIMEOUT_MS = 15_000
  * @param {object} options
  * @param {string} options.serverUrl
  * @param {string | null} options.token
- * @param {(error: import('./errors').ApiError) => void} options.onError
+ * @param {(error: import('./errors').ApiError) => void} [options.onError]
  * @returns {import('./generated/types').Client}
  */
 export function createApiClient({ serverUrl, token, onError }) {
@@ -27,7 +27,7 @@ export function createApiClient({ serverUrl, token, onError }) {
 
   api.interceptors.response.use(undefined, (cause) => {
     const error = convertHttpError(cause)
-    onError(error)
+    onError?.(error)
     throw error
   })
   return api

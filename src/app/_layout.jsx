@@ -10,8 +10,6 @@ import { useTheme } from '../hooks/theme/useTheme'
 
 export { RecoveryScreen as ErrorBoundary } from '../components/providers/RecoveryScreen'
 
-SplashScreen.preventAutoHideAsync()
-
 export default function RootLayout() {
   const { colors, isDark } = useTheme()
   const { isSignedIn, isSuspended } = useSession()

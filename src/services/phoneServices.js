@@ -6,7 +6,7 @@ import { push } from './push'
 import { sharing } from './sharing'
 import { systemAppearance } from './systemAppearance'
 import { systemSettings } from './systemSettings'
-import { tokenStorage } from './tokenStorage'
+import { revocationStorage, tokenStorage } from './tokenStorage'
 
 /** The adapters over the phone's APIs. An entry adds `serverUrl` and `compressVideo`. */
 export const phoneServices = {
@@ -15,6 +15,7 @@ export const phoneServices = {
   localFiles,
   mediaPicker,
   push,
+  revocationStorage,
   sharing,
   systemAppearance,
   systemSettings,

@@ -1,12 +1,16 @@
 import * as SecureStore from 'expo-secure-store'
 
-const TOKEN_KEY = 'sessionToken'
 // A tapped notification can launch the app before the device has finished unlocking.
 const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
 
-/** Stores the session token in the iOS Keychain or the Android Keystore. */
-export const tokenStorage = {
-  get: () => SecureStore.getItemAsync(TOKEN_KEY, STORE_OPTIONS),
-  set: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, STORE_OPTIONS),
-  remove: () => SecureStore.deleteItemAsync(TOKEN_KEY, STORE_OPTIONS),
-}
+/** Stores one string in the iOS Keychain or the Android Keystore. */
+const createSecureStorage = (key) => ({
+  get: () => SecureStore.getItemAsync(key, STORE_OPTIONS),
+  set: (value) => SecureStore.setItemAsync(key, value, STORE_OPTIONS),
+  remove: () => SecureStore.deleteItemAsync(key, STORE_OPTIONS),
+})
+
+export const tokenStorage = createSecureStorage('sessionToken')
+
+/** The tokens of signed-out sessions that the server has yet to revoke. */
+export const revocationStorage = createSecureStorage('pendingRevocations')

@@ -6,6 +6,7 @@ import { Provider, useDispatch, useSelector } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
 
 import { monitorConnectivity } from '../../api/connectivity'
+import { watchRevocations } from '../../api/sessionRevocation'
 import { usePreference } from '../../hooks/usePreference'
 import { ServicesContext, useServices } from '../../hooks/useServices'
 import { createStore } from '../../store'
@@ -27,7 +28,9 @@ function StoreConsumers({ children }) {
   const isSessionRestored = useSelector((state) => state.session.isRestored)
   const [appearance] = usePreference('appearance')
   const [language] = usePreference('language')
+  const services = useServices()
   useConnectivityMonitor()
+  useEffect(() => watchRevocations(services), [services])
   if (!isSessionRestored) return null
 
   return (

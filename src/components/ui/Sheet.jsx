@@ -26,7 +26,7 @@ const INLINE_DIALOG_PROPS = { role: 'dialog', 'aria-modal': true }
  * @param {() => void} [props.onHidden] - Called once it is safe to present something else.
  * @param {string} [props.title]
  * @param {boolean} [props.padded] - False for rows that run from edge to edge.
- * @param {boolean} [props.isInline] - Renders in its parent, for a route that is a transparent modal.
+ * @param {boolean} [props.isInline] - Fills its parent instead of presenting a native modal.
  * @param {import('react').ReactNode} props.children
  */
 export function Sheet({

@@ -35,14 +35,20 @@ export function useSheetPresentation(isRequested) {
 
   useEffect(() => {
     if (!isRequested) return undefined
-    // iOS would refocus the input behind the sheet on closing, under whatever its action opens.
-    Keyboard.dismiss()
     updatePresentation(({ requestedIds }) => ({ requestedIds: [...requestedIds, sheetId] }))
     return () =>
       updatePresentation(({ requestedIds }) => ({
         requestedIds: requestedIds.filter((id) => id !== sheetId),
       }))
   }, [isRequested, sheetId])
+
+  // The keyboard closes when the sheet opens and when it closes. iOS would restore it over whatever
+  // the sheet's action opens, and on Android the screen misses its events while a dialog is shown.
+  useEffect(() => {
+    if (!isRequested) return undefined
+    Keyboard.dismiss()
+    return () => Keyboard.dismiss()
+  }, [isRequested])
 
   useLayoutEffect(() => {
     if (isPresented) updatePresentation(() => ({ ownerId: sheetId }))

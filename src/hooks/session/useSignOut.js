@@ -1,18 +1,19 @@
-import { onlineManager } from '@tanstack/react-query'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'react-redux'
 
+import { queueRevocation, sendRevocations } from '../../api/sessionRevocation'
 import { requestConfirmation } from '../../components/ui/SheetHost'
 import { selectQueuedItems } from '../../store/offlineQueue/slice'
-import { useApi } from '../api/useApi'
+import { selectSession } from '../../store/session'
+import { useServices } from '../useServices'
 import { useSession } from './useSession'
 
-/** `requestSignOut` asks for confirmation, revokes the session and erases the account's data. */
+/** `requestSignOut` asks for confirmation, erases the account's data and revokes the session. */
 export function useSignOut() {
   const { t } = useTranslation('auth')
   const store = useStore()
-  const api = useApi()
+  const services = useServices()
   const { endSession } = useSession()
   const [isSigningOut, setIsSigningOut] = useState(false)
 
@@ -26,11 +27,13 @@ export function useSignOut() {
   }
 
   async function requestSignOut() {
+    const { token } = selectSession(store.getState())
     if (!(await confirmSignOut())) return
     setIsSigningOut(true)
     // The user can leave a device whether or not the server answers.
-    if (onlineManager.isOnline()) await api.signOut().catch(() => {})
+    await queueRevocation(services, token)
     await endSession()
+    await sendRevocations(services)
   }
 
   return { requestSignOut, isSigningOut }

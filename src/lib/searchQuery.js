@@ -1,3 +1,5 @@
+import { normalizeText } from './text'
+
 const MAX_QUERY_LENGTH = 100
 
 /**
@@ -7,7 +9,7 @@ const MAX_QUERY_LENGTH = 100
  * @returns {{ kind: 'tag' | 'person' | 'any', term: string }}
  */
 export function parseSearchQuery(text) {
-  const query = text.trim().normalize('NFC')
+  const query = normalizeText(text)
   const kind = { '#': 'tag', '＃': 'tag', '@': 'person' }[query[0]] ?? 'any'
   const codePoints = Array.from(query.toLowerCase()).slice(kind === 'any' ? 0 : 1)
   return { kind, term: codePoints.slice(0, MAX_QUERY_LENGTH).join('').trim() }

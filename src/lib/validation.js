@@ -1,11 +1,7 @@
 import fieldLimits from '../api/generated/fieldLimits.json'
+import { normalizeText } from './text'
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/
-
-/** Normalises text as the server does before it counts and stores it. */
-export function normalizeText(text) {
-  return text.trim().normalize('NFC')
-}
 
 /** Returns the limits that the server's schema `schemaName` declares for `field`. */
 export function getFieldLimits(schemaName, field) {

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import AddMembersRoute from '../../../src/app/(signed-in)/chats/[id]/add-members'
-import MembersRoute from '../../../src/app/(signed-in)/chats/[id]/members'
-import NewChatRoute from '../../../src/app/(signed-in)/chats/new'
+import AddMembersScreen from '../../../src/app/(signed-in)/chats/[id]/add-members'
+import MembersScreen from '../../../src/app/(signed-in)/chats/[id]/members'
+import NewChatScreen from '../../../src/app/(signed-in)/chats/new'
 import { renderChat, renderWithChatEffects } from '../../support/chat'
 import {
   buildGroup,
@@ -36,7 +36,7 @@ describe('New chat', () => {
   beforeEach(() => network.on('createConversation', buildGroup()))
 
   test('opens a direct chat with one person', async () => {
-    await renderWithChatEffects(<NewChatRoute />)
+    await renderWithChatEffects(<NewChatScreen />)
 
     await select('Mara')
     await pressByRole('button', 'Start chat')
@@ -46,7 +46,7 @@ describe('New chat', () => {
   })
 
   test('creates a group once it has a name', async () => {
-    await renderWithChatEffects(<NewChatRoute />)
+    await renderWithChatEffects(<NewChatScreen />)
     await select('Mara')
     await select('June')
     await pressByRole('button', 'Name your group')
@@ -62,7 +62,7 @@ describe('New chat', () => {
   })
 
   test('keeps the selection during a search', async () => {
-    await renderWithChatEffects(<NewChatRoute />)
+    await renderWithChatEffects(<NewChatScreen />)
     await select('Mara')
 
     fireEvent.changeText(screen.getByRole('searchbox'), 'zed')
@@ -76,7 +76,7 @@ describe('New chat', () => {
 describe('Members', () => {
   function renderMembers(group) {
     network.on('getConversation', group)
-    return renderWithChatEffects(<MembersRoute />, { params })
+    return renderWithChatEffects(<MembersScreen />, { params })
   }
 
   test('lets the owner remove a member after a confirmation', async () => {
@@ -111,7 +111,7 @@ describe('Add people', () => {
   function renderPicker(group) {
     network.on('getConversation', group)
     network.on('addMembers', group)
-    return renderWithChatEffects(<AddMembersRoute />, { params })
+    return renderWithChatEffects(<AddMembersScreen />, { params })
   }
 
   test('adds those who are not members yet', async () => {

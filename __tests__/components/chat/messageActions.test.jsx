@@ -52,7 +52,7 @@ test('a screen reader has an action for every gesture', async () => {
   expect(bubble.props.accessibilityActions.map(({ label }) => label)).toEqual([
     'Reply',
     'Copy text',
-    'Report',
+    'Report message',
     'React',
   ])
   expect(screen.getByText('Replying to Mara')).toBeOnTheScreen()
@@ -94,7 +94,7 @@ test('another person’s message can be reported, and not deleted', async () => 
 
   await openMenu(message)
   expect(screen.queryByRole('button', { name: 'Delete for everyone' })).toBeNull()
-  await pressByRole('button', 'Report')
+  await pressByRole('button', 'Report message')
 
   expect(screen).toHavePathnameWithParams(
     `/report?targetKind=message&targetId=${message.id}&handle=mara_k`,

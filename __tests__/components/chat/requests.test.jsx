@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 
-import RequestsRoute from '../../../src/app/(signed-in)/requests'
+import RequestsScreen from '../../../src/app/(signed-in)/requests'
 import { renderChat, renderWithChatEffects } from '../../support/chat'
 import { pressSheetButton } from '../../support/confirmation'
 import {
@@ -18,7 +18,7 @@ const request = buildConversation({ state: 'request' })
 
 async function renderRequests(conversation = request) {
   network.on('listConversations', buildPage([conversation]))
-  await renderWithChatEffects(<RequestsRoute />)
+  await renderWithChatEffects(<RequestsScreen />)
   network.on('listConversations', buildPage([]))
 }
 

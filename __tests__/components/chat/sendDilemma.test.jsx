@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import SendDilemmaRoute from '../../../src/app/(signed-in)/dilemmas/[id]/send'
+import SendDilemmaScreen from '../../../src/app/(signed-in)/dilemmas/[id]/send'
 import { renderWithChatEffects } from '../../support/chat'
 import { setOnline } from '../../support/device'
 import { buildConversation, CONVERSATION_ID, june, mara } from '../../support/factories/chat'
@@ -15,7 +15,7 @@ async function renderForm() {
   network.on('getDilemma', dilemma)
   network.on('listConversations', buildPage([buildConversation()]))
   network.on('searchFollowing', buildPage([mara, june]))
-  await renderWithChatEffects(<SendDilemmaRoute />, { params: { id: dilemma.id } })
+  await renderWithChatEffects(<SendDilemmaScreen />, { params: { id: dilemma.id } })
 }
 
 async function sendTo(...names) {

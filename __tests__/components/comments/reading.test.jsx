@@ -130,7 +130,7 @@ test('Report opens the report form for the comment', async () => {
   await renderComments([thread])
 
   await pressByRole('button', 'More actions for June’s comment')
-  await pressByRole('button', 'Report')
+  await pressByRole('button', 'Report comment')
 
   expect(screen).toHavePathnameWithParams(
     `/report?targetKind=comment&targetId=${thread.id}&handle=june`,

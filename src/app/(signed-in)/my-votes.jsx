@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 
 import { DilemmaList } from '../../components/dilemmas/DilemmaList'
 import { Screen } from '../../components/ui/Screen'
-import { useBrowseFeedAction } from '../../hooks/dilemmas/useBrowseFeedAction'
 import { useMyVotes } from '../../hooks/dilemmas/useDilemmaLists'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 
 export default function MyVotesScreen() {
   const { t } = useTranslation('dilemmas')
   const query = useMyVotes()
-  const action = useBrowseFeedAction()
+  const { browseFeedAction } = useEmptyStateActions()
 
   return (
     <Screen title={t('myVotes.title')} subtitle={t('myVotes.privacy')}>
@@ -18,7 +18,7 @@ export default function MyVotesScreen() {
           icon: 'checkmark-done-outline',
           title: t('myVotes.emptyTitle'),
           message: t('myVotes.emptyMessage'),
-          action,
+          action: browseFeedAction,
         }}
       />
     </Screen>

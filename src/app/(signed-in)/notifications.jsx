@@ -9,10 +9,12 @@ import { RowSkeleton } from '../../components/ui/RowSkeleton'
 import { Screen } from '../../components/ui/Screen'
 import { useNotificationInbox } from '../../hooks/notifications/useNotificationInbox'
 import { usePushInvitation } from '../../hooks/notifications/usePushInvitation'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 
 export default function NotificationsScreen() {
   const { t } = useTranslation('notifications')
   const router = useRouter()
+  const { postDilemmaAction } = useEmptyStateActions()
   const { query, newIds } = useNotificationInbox()
   const showsInvitation = usePushInvitation().isVisible && query.items.length > 0
 
@@ -38,7 +40,7 @@ export default function NotificationsScreen() {
           icon: 'notifications-outline',
           title: t('empty.title'),
           message: t('empty.message'),
-          action: { label: t('empty.action'), onPress: () => router.push('/compose') },
+          action: postDilemmaAction,
         }}
       />
     </Screen>

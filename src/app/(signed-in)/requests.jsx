@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { RequestCard } from '../../components/chat/RequestCard'
@@ -7,12 +6,13 @@ import { PagedList } from '../../components/ui/PagedList'
 import { RowSkeleton } from '../../components/ui/RowSkeleton'
 import { Screen } from '../../components/ui/Screen'
 import { useConversations } from '../../hooks/chat/useConversations'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 
 const renderRequest = ({ item }) => <RequestCard conversation={item} />
 
-export default function RequestsRoute() {
+export default function RequestsScreen() {
   const { t } = useTranslation('chat')
-  const router = useRouter()
+  const { openMessagesAction } = useEmptyStateActions()
   const query = useConversations('request')
 
   return (
@@ -30,10 +30,7 @@ export default function RequestsRoute() {
           icon: 'mail-open-outline',
           title: t('requests.emptyTitle'),
           message: t('requests.emptyMessage'),
-          action: {
-            label: t('requests.emptyAction'),
-            onPress: () => router.dismissTo('/messages'),
-          },
+          action: openMessagesAction,
         }}
       />
     </Screen>

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next'
 
 import { DilemmaList } from '../../components/dilemmas/DilemmaList'
 import { Screen } from '../../components/ui/Screen'
-import { useBrowseFeedAction } from '../../hooks/dilemmas/useBrowseFeedAction'
 import { useSavedDilemmas } from '../../hooks/dilemmas/useDilemmaLists'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 
 export default function SavedScreen() {
   const { t } = useTranslation('dilemmas')
   const query = useSavedDilemmas()
-  const action = useBrowseFeedAction()
+  const { browseFeedAction } = useEmptyStateActions()
 
   return (
     <Screen title={t('saved.title')}>
@@ -18,7 +18,7 @@ export default function SavedScreen() {
           icon: 'bookmark-outline',
           title: t('saved.emptyTitle'),
           message: t('saved.emptyMessage'),
-          action,
+          action: browseFeedAction,
         }}
       />
     </Screen>

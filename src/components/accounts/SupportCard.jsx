@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { safetyKeys } from '../../api/queryKeys/safety'
+import { accountKeys } from '../../api/queryKeys/account'
 import { useApiQuery } from '../../hooks/api/useApiQuery'
 import { Card } from '../ui/Card'
 import { ListRow } from '../ui/ListRow'
@@ -11,7 +11,7 @@ import { SupportRow } from './SupportRow'
 export function SupportCard() {
   const { t } = useTranslation('accounts')
   const { data, isPending, isPaused, refetch } = useApiQuery({
-    queryKey: safetyKeys.supportContact(),
+    queryKey: accountKeys.supportContact(),
     request: (api) => api.getSupportContact(),
   })
 

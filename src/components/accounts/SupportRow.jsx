@@ -1,9 +1,8 @@
-import * as Clipboard from 'expo-clipboard'
 import * as Linking from 'expo-linking'
 import { useTranslation } from 'react-i18next'
 
+import { copyText } from '../ui/copyText'
 import { ListRow } from '../ui/ListRow'
-import { showToast } from '../ui/Toast'
 
 /**
  * Opens a new email to the support address, or copies the address on a phone with no mail app.
@@ -19,8 +18,7 @@ export function SupportRow({ email, subject = 'Tossup' }) {
     try {
       await Linking.openURL(`mailto:${email}?subject=${encodeURIComponent(subject)}`)
     } catch {
-      await Clipboard.setStringAsync(email)
-      showToast(t('support.copied'))
+      await copyText(email, t('support.copied'))
     }
   }
 

@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '../../constants/theme'
 import { useLadder } from '../../hooks/aura/useLadder'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 import { PagedList } from '../ui/PagedList'
 import { RowSkeleton } from '../ui/RowSkeleton'
 import { SegmentedControl } from '../ui/SegmentedControl'
@@ -20,7 +20,7 @@ const renderEntry = ({ item }) => <LadderRow entry={item} />
 /** The top users of a period, with the viewer's own position pinned below them. */
 export function Ladder() {
   const { t } = useTranslation('aura')
-  const router = useRouter()
+  const { postDilemmaAction } = useEmptyStateActions()
   const [period, setPeriod] = useState('week')
   const { query, viewerEntry } = useLadder(period)
   const hasPodium = query.items.length >= PODIUM_SIZE
@@ -41,7 +41,7 @@ export function Ladder() {
     icon: 'trophy-outline',
     title: t(`ladder.emptyTitle.${period}`),
     message: t('ladder.emptyMessage'),
-    action: { label: t('ladder.emptyAction'), onPress: () => router.push('/compose') },
+    action: postDilemmaAction,
   }
   const footer = query.items.length > 0 && (
     <Text variant="caption" color="textSecondary" align="center" style={styles.note}>

@@ -1,6 +1,6 @@
-import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
+import { useOpenProfile } from '../../hooks/users/useOpenProfile'
 import { Pressable } from '../ui/Pressable'
 
 /**
@@ -12,14 +12,14 @@ import { Pressable } from '../ui/Pressable'
  */
 export function LadderEntryButton({ entry, name = entry.user.displayName, ...pressableProps }) {
   const { t } = useTranslation('aura')
-  const router = useRouter()
+  const openProfile = useOpenProfile()
   const { position, aura, user } = entry
   const labelKey = aura > 0 ? 'ladder.entryLabel' : 'ladder.unplacedLabel'
 
   return (
     <Pressable
       aria-label={t(labelKey, { position, aura, name, rank: t(`common:ranks.${user.rank}`) })}
-      onPress={() => router.push(`/users/${user.handle}`)}
+      onPress={() => openProfile(user)}
       {...pressableProps}
     />
   )

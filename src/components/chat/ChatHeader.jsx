@@ -3,9 +3,10 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { useLeaveConversation } from '../../hooks/chat/useLeaveConversation'
+import { useSafetyActions } from '../../hooks/reports/useSafetyActions'
 import { useSession } from '../../hooks/session/useSession'
 import { useGoBack } from '../../hooks/useGoBack'
-import { useBlockUser } from '../../hooks/users/useBlockUser'
+import { useOpenProfile } from '../../hooks/users/useOpenProfile'
 import { getConversationTitle, getPeer, isGroup } from '../../lib/chat/conversations'
 import { IconButton } from '../ui/IconButton'
 import { ScreenHeader } from '../ui/ScreenHeader'
@@ -22,7 +23,8 @@ export function ChatHeader({ conversation }) {
   const router = useRouter()
   const goBack = useGoBack()
   const { accountId } = useSession()
-  const { requestBlock } = useBlockUser({ onBlocked: goBack })
+  const openProfile = useOpenProfile()
+  const createSafetyActions = useSafetyActions({ onBlocked: goBack })
   const { createLeaveAction } = useLeaveConversation(goBack)
   const [isRenaming, setIsRenaming] = useState(false)
   const peer = getPeer(conversation, accountId)
@@ -49,24 +51,9 @@ export function ChatHeader({ conversation }) {
       {
         label: t('chat.viewProfile'),
         icon: 'person-outline',
-        onPress: () => router.push(`/users/${peer.handle}`),
+        onPress: () => openProfile(peer),
       },
-      {
-        label: t('chat.reportUser', { name: peer.displayName }),
-        icon: 'flag-outline',
-        destructive: true,
-        onPress: () =>
-          router.push({
-            pathname: '/report',
-            params: { targetKind: 'user', targetId: peer.id, handle: peer.handle },
-          }),
-      },
-      {
-        label: t('chat.blockUser', { name: peer.displayName }),
-        icon: 'ban-outline',
-        destructive: true,
-        onPress: () => requestBlock(peer),
-      },
+      ...createSafetyActions({ targetKind: 'user', targetId: peer.id, handle: peer.handle }),
     ],
   })
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
-import { useChatGoneState } from '../../hooks/chat/useChatGoneState'
+import { useChatNotFoundState } from '../../hooks/chat/useChatNotFoundState'
 import { useConversation } from '../../hooks/chat/useConversation'
 import { KeyboardAvoidingContainer } from '../ui/KeyboardAvoidingContainer'
 import { QueryState } from '../ui/QueryState'
@@ -17,19 +17,19 @@ import { UnsentMessages } from './UnsentMessages'
 export function ChatScreen({ conversationId }) {
   const { t } = useTranslation('chat')
   const query = useConversation(conversationId)
-  const goneState = useChatGoneState()
-  const isGone = query.error?.status === 404
+  const notFoundState = useChatNotFoundState()
+  const isNotFound = query.error?.status === 404
 
   return (
     <Screen
       title={t('chat.title')}
-      header={query.data && !isGone ? <ChatHeader conversation={query.data} /> : undefined}
+      header={query.data && !isNotFound ? <ChatHeader conversation={query.data} /> : undefined}
     >
       <KeyboardAvoidingContainer>
-        <QueryState query={query} skeleton={<ChatSkeleton />} notFound={goneState}>
+        <QueryState query={query} skeleton={<ChatSkeleton />} notFound={notFoundState}>
           {(conversation) => <ChatThread conversation={conversation} />}
         </QueryState>
-        {isGone && <UnsentMessages conversationId={conversationId} />}
+        {isNotFound && <UnsentMessages conversationId={conversationId} />}
       </KeyboardAvoidingContainer>
     </Screen>
   )

@@ -10,6 +10,7 @@ import { spacing } from '../../constants/theme'
 import { useApiMutation } from '../../hooks/api/useApiMutation'
 import { useLeaveConversation } from '../../hooks/chat/useLeaveConversation'
 import { useSession } from '../../hooks/session/useSession'
+import { useOpenProfile } from '../../hooks/users/useOpenProfile'
 import { countHiddenMembers } from '../../lib/chat/conversations'
 import { Avatar } from '../ui/Avatar'
 import { Card } from '../ui/Card'
@@ -31,6 +32,7 @@ const AVATAR_SIZE = 44
 export function MemberList({ group }) {
   const { t } = useTranslation('chat')
   const router = useRouter()
+  const openProfile = useOpenProfile()
   const queryClient = useQueryClient()
   const { accountId } = useSession()
   const [isRenaming, setIsRenaming] = useState(false)
@@ -81,7 +83,7 @@ export function MemberList({ group }) {
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={isOwner && !isViewer && renderRemoveButton(member.displayName, member.id)}
         showChevron={false}
-        onPress={() => router.push(`/users/${member.handle}`)}
+        onPress={() => openProfile(member)}
       />
     )
   }

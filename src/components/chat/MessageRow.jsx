@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router'
 import { memo, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -6,6 +5,7 @@ import { View } from 'react-native'
 import { spacing } from '../../constants/theme'
 import { useMessageMenu } from '../../hooks/chat/useMessageMenu'
 import { defineStyles } from '../../hooks/theme/defineStyles'
+import { useOpenProfile } from '../../hooks/users/useOpenProfile'
 import { hasBubble } from '../../lib/chat/messageRows'
 import { Avatar } from '../ui/Avatar'
 import { IconButton } from '../ui/IconButton'
@@ -94,7 +94,7 @@ export const MessageRow = memo(function MessageRow({
 })
 
 function SenderAvatar({ sender }) {
-  const router = useRouter()
+  const openProfile = useOpenProfile()
   const avatar = <Avatar user={sender} size={AVATAR_SIZE} />
   if (!sender) return avatar
 
@@ -103,7 +103,7 @@ function SenderAvatar({ sender }) {
       role="link"
       aria-label={sender.displayName}
       hitSlop={spacing.sm}
-      onPress={() => router.push(`/users/${sender.handle}`)}
+      onPress={() => openProfile(sender)}
     >
       {avatar}
     </Pressable>

@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 import { spacing } from '../../constants/theme'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 import { PagedList } from '../ui/PagedList'
 import { RowSkeleton } from '../ui/RowSkeleton'
 import { SearchField } from '../ui/SearchField'
@@ -17,7 +17,7 @@ import { SearchField } from '../ui/SearchField'
  */
 export function RecipientList({ searchLabel, searchText, onSearchTextChange, ...listProps }) {
   const { t } = useTranslation('chat')
-  const router = useRouter()
+  const { findPeopleAction } = useEmptyStateActions()
   const text = searchText.trim()
 
   return (
@@ -35,7 +35,7 @@ export function RecipientList({ searchLabel, searchText, onSearchTextChange, ...
           icon: text ? 'search-outline' : 'people-outline',
           title: text ? t('picker.noMatchTitle', { text }) : t('picker.emptyTitle'),
           message: t(text ? 'picker.noMatchMessage' : 'picker.emptyMessage'),
-          action: { label: t('picker.emptyAction'), onPress: () => router.dismissTo('/search') },
+          action: findPeopleAction,
           compact: Boolean(text),
         }}
         {...listProps}

@@ -49,10 +49,10 @@ export function SharedDilemma({ message }) {
 function LoadedDilemma({ dilemmaId, shareId }) {
   const { t } = useTranslation('chat')
   const query = useDilemma(dilemmaId, { staleTime: STALE_TIME_MS })
-  const isGone = query.error?.status === 404
-  useLiveResults(isGone ? undefined : query.data)
+  const isNotFound = query.error?.status === 404
+  useLiveResults(isNotFound ? undefined : query.data)
 
-  if (query.data && !isGone) {
+  if (query.data && !isNotFound) {
     return <DilemmaCard dilemma={query.data} shareId={shareId ?? undefined} variant="chat" />
   }
   if (query.isPending && !query.isPaused) {
@@ -70,12 +70,15 @@ function LoadedDilemma({ dilemmaId, shareId }) {
   return (
     <Card contentStyle={styles.card}>
       <View style={styles.notice}>
-        <Icon name={isGone ? 'eye-off-outline' : 'cloud-offline-outline'} color="textSecondary" />
+        <Icon
+          name={isNotFound ? 'eye-off-outline' : 'cloud-offline-outline'}
+          color="textSecondary"
+        />
         <Text color="textSecondary" style={styles.noticeText}>
-          {t(isGone ? 'message.dilemmaGone' : 'message.dilemmaFailed')}
+          {t(isNotFound ? 'message.dilemmaNotFound' : 'message.dilemmaFailed')}
         </Text>
       </View>
-      {query.isError && !isGone && (
+      {query.isError && !isNotFound && (
         <Button variant="tonal" size="small" label={t('common:retry')} onPress={query.refetch} />
       )}
     </Card>

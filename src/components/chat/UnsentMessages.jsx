@@ -5,6 +5,7 @@ import { useMessageActions } from '../../hooks/chat/useMessageActions'
 import { useQueuedItems } from '../../hooks/offlineQueue/useQueuedItems'
 import { describeMessage } from '../../lib/chat/conversations'
 import { convertQueuedItem } from '../../lib/chat/messageRows'
+import { copyText } from '../ui/copyText'
 import { IconButton } from '../ui/IconButton'
 import { ListRow } from '../ui/ListRow'
 import { ScreenFooter } from '../ui/ScreenFooter'
@@ -17,7 +18,7 @@ import { ScreenFooter } from '../ui/ScreenFooter'
  */
 export function UnsentMessages({ conversationId }) {
   const { t } = useTranslation('chat')
-  const { copyText, discardUnsent } = useMessageActions()
+  const { discardUnsent } = useMessageActions()
   const messages = useQueuedItems('message', conversationId).map((item) =>
     convertQueuedItem(item, null, []),
   )
@@ -32,8 +33,8 @@ export function UnsentMessages({ conversationId }) {
             title={t('chat.unsentTitle')}
             subtitle={describeMessage(message)}
             icon="copy-outline"
-            accessibilityLabel={`${t('message.copy')}: ${describeMessage(message)}`}
-            onPress={() => copyText(message)}
+            accessibilityLabel={`${t('common:copyText')}: ${describeMessage(message)}`}
+            onPress={() => copyText(message.body)}
             trailing={
               <IconButton
                 icon="trash-outline"

@@ -47,7 +47,7 @@ function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
   const listRef = useRef(null)
   const composerRef = useRef(null)
   const [sentItemId, setSentItemId] = useState(null)
-  const { rows, query, isFocusedCommentLoaded, isFocusedCommentGone } = useComments(
+  const { rows, query, isFocusedCommentLoaded, isFocusedCommentNotFound } = useComments(
     dilemmaId,
     focusedCommentId,
   )
@@ -85,7 +85,7 @@ function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
           keyboardDismissMode="interactive"
           header={
             <>
-              {isFocusedCommentGone && <Notice tone="aura" text={t('gone')} />}
+              {isFocusedCommentNotFound && <Notice tone="aura" text={t('notFound')} />}
               {header}
             </>
           }

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native'
 
 import { spacing } from '../../constants/theme'
 import { useErrorMessage } from '../../hooks/api/useErrorMessage'
-import { copyCommentText } from '../../hooks/comments/copyCommentText'
 import { useOfflineQueue } from '../../hooks/offlineQueue/useOfflineQueue'
 import { useAccount } from '../../hooks/session/useAccount'
 import { Avatar } from '../ui/Avatar'
+import { copyText } from '../ui/copyText'
 import { Icon } from '../ui/Icon'
 import { requestConfirmation } from '../ui/SheetHost'
 import { Text } from '../ui/Text'
@@ -71,7 +71,7 @@ function Rejection({ item }) {
       </Text>
       <CommentActions>
         <CommentAction color="primary" label={t('common:retry')} onPress={() => retry(item.id)} />
-        <CommentAction label={t('copy')} onPress={() => copyCommentText(item.payload.text)} />
+        <CommentAction label={t('common:copyText')} onPress={() => copyText(item.payload.text)} />
         <CommentAction label={t('discard.action')} onPress={requestDiscard} />
       </CommentActions>
     </>

@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
+import { useOpenProfile } from '../../hooks/users/useOpenProfile'
 import { Avatar } from '../ui/Avatar'
 import { Pressable } from '../ui/Pressable'
 import { RankBadge } from '../ui/RankBadge'
@@ -16,7 +16,7 @@ import { CountdownChip } from './Countdown'
  */
 export function DilemmaHeader({ dilemma }) {
   const { t } = useTranslation('dilemmas')
-  const router = useRouter()
+  const openProfile = useOpenProfile()
   const { author } = dilemma
 
   return (
@@ -24,7 +24,7 @@ export function DilemmaHeader({ dilemma }) {
       <Pressable
         role="link"
         aria-label={t('card.openProfile', { name: author.displayName })}
-        onPress={() => router.push(`/users/${author.handle}`)}
+        onPress={() => openProfile(author)}
         style={styles.author}
       >
         <Avatar user={author} />

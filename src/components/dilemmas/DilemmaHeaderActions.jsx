@@ -14,7 +14,7 @@ import { IconButton } from '../ui/IconButton'
 export function DilemmaHeaderActions({ dilemma }) {
   const { t } = useTranslation('dilemmas')
   const shareDilemma = useShareDilemma()
-  const openMenu = useDilemmaMenu(dilemma, { onDeleted: useGoBack() })
+  const openMenu = useDilemmaMenu(dilemma, { onRemoved: useGoBack() })
 
   return (
     <>

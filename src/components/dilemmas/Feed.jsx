@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query'
-import { useRouter, useScrollToTop } from 'expo-router'
+import { useScrollToTop } from 'expo-router'
 import { useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { dilemmaKeys } from '../../api/queryKeys/dilemmas'
 import { useFeed } from '../../hooks/dilemmas/useDilemmaLists'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 import { EmptyState } from '../ui/EmptyState'
 import { SegmentedControl } from '../ui/SegmentedControl'
 import { SuggestedUsers } from '../users/SuggestedUsers'
@@ -54,21 +55,21 @@ export function Feed({ tab, onTabChange }) {
 
 function EmptyForYou() {
   const { t } = useTranslation('dilemmas')
-  const router = useRouter()
+  const { postDilemmaAction } = useEmptyStateActions()
 
   return (
     <EmptyState
       icon="help-circle-outline"
       title={t('feed.emptyTitle')}
       message={t('feed.emptyMessage')}
-      action={{ label: t('feed.emptyAction'), onPress: () => router.push('/compose') }}
+      action={postDilemmaAction}
     />
   )
 }
 
 function EmptyFollowing() {
   const { t } = useTranslation('dilemmas')
-  const router = useRouter()
+  const { findPeopleAction } = useEmptyStateActions()
 
   return (
     <>
@@ -77,7 +78,7 @@ function EmptyFollowing() {
         icon="people-outline"
         title={t('feed.followingEmptyTitle')}
         message={t('feed.followingEmptyMessage')}
-        action={{ label: t('feed.findPeople'), onPress: () => router.navigate('/search') }}
+        action={findPeopleAction}
       />
       <SuggestedUsers />
     </>

@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '../../constants/theme'
-import { useDilemmaStatus } from '../../hooks/dilemmas/useDilemmaStatus'
-import { useClockValue } from '../../hooks/time/useClockValue'
 import { getDisplayOptions, getLeadingOptions } from '../../lib/dilemmaResults'
-import { formatPercent, formatTimeRemaining } from '../../lib/formatters'
+import { formatPercent } from '../../lib/formatters'
+import { CountdownCaption } from '../dilemmas/Countdown'
 import { Card } from '../ui/Card'
 import { ProgressBar } from '../ui/ProgressBar'
 import { Text } from '../ui/Text'
@@ -37,10 +36,6 @@ function buildVerdictBand(t, dilemma) {
  */
 export function VerdictCard({ dilemma }) {
   const { t } = useTranslation('insights')
-  const { isOpen } = useDilemmaStatus(dilemma)
-  const timeRemaining = useClockValue((nowMs) =>
-    formatTimeRemaining(Date.parse(dilemma.closesAt) - nowMs),
-  )
   const hasVotes = dilemma.voteCount > 0
 
   return (
@@ -50,10 +45,7 @@ export function VerdictCard({ dilemma }) {
       </Text>
       {hasVotes &&
         getDisplayOptions(dilemma).map((option) => <OptionResult key={option.id} {...option} />)}
-      <Text variant="caption" color="textSecondary">
-        {t('common:voteCount', { count: dilemma.voteCount })} ·{' '}
-        {isOpen ? timeRemaining : t('dilemmas:card.ended')}
-      </Text>
+      <CountdownCaption dilemma={dilemma} />
     </Card>
   )
 }

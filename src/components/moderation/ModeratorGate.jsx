@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
-import { useBrowseFeedAction } from '../../hooks/dilemmas/useBrowseFeedAction'
 import { useAccount } from '../../hooks/session/useAccount'
+import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 import { EmptyState } from '../ui/EmptyState'
 import { QueryState } from '../ui/QueryState'
 import { ScrollContainer } from '../ui/ScrollContainer'
@@ -15,7 +15,7 @@ import { ModerationSkeleton } from './ModerationSkeleton'
 export function ModeratorGate({ children }) {
   const { t } = useTranslation('moderation')
   const accountQuery = useAccount()
-  const browseFeedAction = useBrowseFeedAction()
+  const { browseFeedAction } = useEmptyStateActions()
 
   return (
     <QueryState query={accountQuery} skeleton={<ModerationSkeleton />}>

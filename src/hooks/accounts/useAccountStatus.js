@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 
-import { safetyKeys } from '../../api/queryKeys/safety'
+import { accountKeys } from '../../api/queryKeys/account'
 import { useApiQuery } from '../api/useApiQuery'
 import { useSession } from '../session/useSession'
 
@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 30_000
 export function useAccountStatus() {
   const { clearSuspension } = useSession()
   const query = useApiQuery({
-    queryKey: safetyKeys.accountStatus(),
+    queryKey: accountKeys.status(),
     request: (api) => api.getAccountStatus(),
     refetchInterval: POLL_INTERVAL_MS,
     staleTime: 0,

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
-import { safetyKeys } from '../../api/queryKeys/safety'
+import { accountKeys } from '../../api/queryKeys/account'
 import { showToast } from '../../components/ui/Toast'
 import { useApiForm } from '../forms/useApiForm'
 import { useGoBack } from '../useGoBack'
@@ -16,7 +16,7 @@ export function useChangePasswordForm() {
     defaultValues: { currentPassword: '', newPassword: '' },
     request: (api, values) => api.changePassword(null, values),
     onSuccess() {
-      queryClient.setQueryData(safetyKeys.otherSessions(), { count: 0 })
+      queryClient.setQueryData(accountKeys.otherSessions(), { count: 0 })
       showToast(t('password.done'))
       goBack()
     },

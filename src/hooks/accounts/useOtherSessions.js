@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query'
 import { useTranslation } from 'react-i18next'
 
-import { safetyKeys } from '../../api/queryKeys/safety'
+import { accountKeys } from '../../api/queryKeys/account'
 import { requestConfirmation } from '../../components/ui/SheetHost'
 import { showToast } from '../../components/ui/Toast'
 import { useApiMutation } from '../api/useApiMutation'
@@ -13,7 +13,7 @@ export function useOtherSessions() {
   const queryClient = useQueryClient()
 
   const query = useApiQuery({
-    queryKey: safetyKeys.otherSessions(),
+    queryKey: accountKeys.otherSessions(),
     request: (api) => api.getOtherSessions(),
     staleTime: 0,
     meta: { persist: false },
@@ -21,7 +21,7 @@ export function useOtherSessions() {
   const mutation = useApiMutation({
     request: (api) => api.revokeOtherSessions(),
     onSuccess() {
-      queryClient.setQueryData(safetyKeys.otherSessions(), { count: 0 })
+      queryClient.setQueryData(accountKeys.otherSessions(), { count: 0 })
       showToast(t('devices.done'))
     },
   })

@@ -15,10 +15,10 @@ export function useConversation(id) {
     staleTime: 0,
   })
 
-  const isGone = query.error?.status === 404
+  const isNotFound = query.error?.status === 404
   useEffect(() => {
-    if (isGone) removeConversation(queryClient, id)
-  }, [id, isGone, queryClient])
+    if (isNotFound) removeConversation(queryClient, id)
+  }, [id, isNotFound, queryClient])
 
   return query
 }

@@ -1,14 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query'
-import * as Clipboard from 'expo-clipboard'
-import { useRouter } from 'expo-router'
 import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { applyMessageChange } from '../../api/chatCache'
 import { requestConfirmation } from '../../components/ui/SheetHost'
-import { showToast } from '../../components/ui/Toast'
 import { useApiMutation } from '../api/useApiMutation'
 import { useOfflineQueue } from '../offlineQueue/useOfflineQueue'
+import { useOpenReport } from '../reports/useOpenReport'
 import { useSession } from '../session/useSession'
 import { useSocket } from '../socket/useSocket'
 import { useServices } from '../useServices'
@@ -16,7 +14,7 @@ import { useServices } from '../useServices'
 /** Returns the commands on a message. The result is stable, so that rows can be memoised. */
 export function useMessageActions() {
   const { t } = useTranslation('chat')
-  const router = useRouter()
+  const openReport = useOpenReport()
   const socket = useSocket()
   const queryClient = useQueryClient()
   const { haptics } = useServices()
@@ -44,11 +42,6 @@ export function useMessageActions() {
         })
       },
 
-      async copyText(message) {
-        await Clipboard.setStringAsync(message.body)
-        showToast(t('message.copied'))
-      },
-
       async deleteForEveryone(message) {
         const isConfirmed = await requestConfirmation({
           title: t('deleteMessage.title'),
@@ -58,12 +51,8 @@ export function useMessageActions() {
         if (isConfirmed) requestChange({ event: 'message:delete', messageId: message.id })
       },
 
-      openReport(message) {
-        router.push({
-          pathname: '/report',
-          params: { targetKind: 'message', targetId: message.id, handle: message.sender.handle },
-        })
-      },
+      reportMessage: ({ id, sender }) =>
+        openReport({ targetKind: 'message', targetId: id, handle: sender.handle }),
 
       retrySending: (message) => retry(message.id),
 
@@ -76,6 +65,6 @@ export function useMessageActions() {
         if (isConfirmed) discard(message.id)
       },
     }),
-    [accountId, discard, haptics, requestChange, retry, router, t],
+    [accountId, discard, haptics, openReport, requestChange, retry, t],
   )
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 
 import { ChatContext } from '../../components/chat/ChatContext'
 import { MessageMenuHeader } from '../../components/chat/MessageMenuHeader'
+import { copyText } from '../../components/ui/copyText'
 import { showActionMenu } from '../../components/ui/SheetHost'
 import { describeMessage } from '../../lib/chat/conversations'
 import { splitLinks } from '../../lib/chat/links'
@@ -32,14 +33,16 @@ export function useMessageMenu(message, isOwn) {
   const actions = [
     hasFailed && createAction('common:retry', 'refresh-outline', chat.retrySending),
     canReply && createAction('message.reply', 'arrow-undo-outline', chat.reply),
-    message.body && createAction('message.copy', 'copy-outline', chat.copyText),
+    message.body && createAction('common:copyText', 'copy-outline', () => copyText(message.body)),
     link && createAction('message.openLink', 'open-outline', () => Linking.openURL(link.text)),
     !isStored && createAction('message.discard', 'trash-outline', chat.discardUnsent, true),
     isOwn &&
       isStored &&
       !message.deletedForAll &&
       createAction('message.delete', 'trash-outline', chat.deleteForEveryone, true),
-    !isOwn && isVisible && createAction('common:report', 'flag-outline', chat.openReport, true),
+    !isOwn &&
+      isVisible &&
+      createAction('reports:actions.message', 'flag-outline', chat.reportMessage, true),
   ].filter(Boolean)
 
   function openMenu() {

@@ -39,8 +39,8 @@ export function useComments(dilemmaId, focusedCommentId) {
       return { data: [data.thread, data.comment] }
     },
   })
-  const isFocusedCommentGone = focusedQuery.error?.status === 404
-  const focusedComments = isFocusedCommentGone ? undefined : focusedQuery.data
+  const isFocusedCommentNotFound = focusedQuery.error?.status === 404
+  const focusedComments = isFocusedCommentNotFound ? undefined : focusedQuery.data
 
   const rows = useMemo(
     () =>
@@ -64,6 +64,6 @@ export function useComments(dilemmaId, focusedCommentId) {
     rows,
     query: { ...query, refresh },
     isFocusedCommentLoaded: Boolean(focusedComments),
-    isFocusedCommentGone,
+    isFocusedCommentNotFound,
   }
 }

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { showActionMenu } from '../../components/ui/SheetHost'
+import { useSafetyActions } from '../reports/useSafetyActions'
 import { useShareDilemma } from '../sharing/useShareDilemma'
 import { useDeleteDilemma } from './useDeleteDilemma'
 import { useDilemmaStatus } from './useDilemmaStatus'
@@ -11,23 +12,23 @@ import { useEndVoting } from './useEndVoting'
  * Returns a function that opens the menu of the actions that the viewer can take on `dilemma`.
  *
  * @param {import('../../api/generated/types').DilemmaCard} dilemma
- * @param {{ onDeleted?: () => void }} [options]
+ * @param {{ onRemoved?: () => void }} [options] - `onRemoved` runs after a deletion or a block.
  */
-export function useDilemmaMenu(dilemma, { onDeleted } = {}) {
+export function useDilemmaMenu(dilemma, { onRemoved } = {}) {
   const { t } = useTranslation('dilemmas')
   const router = useRouter()
   const { isAuthor, isOpen, isHidden } = useDilemmaStatus(dilemma)
   const shareDilemma = useShareDilemma()
   const endVoting = useEndVoting()
-  const deleteDilemma = useDeleteDilemma(onDeleted)
-
-  const openReport = () =>
-    router.push({
-      pathname: '/report',
-      params: { targetKind: 'dilemma', targetId: dilemma.id, handle: dilemma.author.handle },
-    })
+  const deleteDilemma = useDeleteDilemma(onRemoved)
+  const createSafetyActions = useSafetyActions({ onBlocked: onRemoved })
 
   return function openMenu() {
+    const reportTarget = {
+      targetKind: 'dilemma',
+      targetId: dilemma.id,
+      handle: dilemma.author.handle,
+    }
     showActionMenu({
       actions: [
         !isHidden && {
@@ -47,19 +48,13 @@ export function useDilemmaMenu(dilemma, { onDeleted } = {}) {
             icon: 'stop-circle-outline',
             onPress: () => endVoting(dilemma),
           },
-        isAuthor
-          ? {
-              label: t('actions.delete'),
-              icon: 'trash-outline',
-              destructive: true,
-              onPress: () => deleteDilemma(dilemma),
-            }
-          : {
-              label: t('actions.report'),
-              icon: 'flag-outline',
-              destructive: true,
-              onPress: openReport,
-            },
+        isAuthor && {
+          label: t('actions.delete'),
+          icon: 'trash-outline',
+          destructive: true,
+          onPress: () => deleteDilemma(dilemma),
+        },
+        ...(isAuthor ? [] : createSafetyActions(reportTarget)),
       ],
     })
   }

@@ -1,4 +1,4 @@
-import { insightKeys } from '../../api/queryKeys/insights'
+import { dilemmaKeys } from '../../api/queryKeys/dilemmas'
 import { useApiQuery } from '../api/useApiQuery'
 
 const CATCH_UP_INTERVAL_MS = 1500
@@ -11,7 +11,7 @@ const CATCH_UP_INTERVAL_MS = 1500
  */
 export function useInsights(dilemmaId, liveVoteCount) {
   return useApiQuery({
-    queryKey: insightKeys.detail(dilemmaId),
+    queryKey: dilemmaKeys.insights(dilemmaId),
     request: (api) => api.getInsights({ id: dilemmaId }),
     staleTime: 0,
     refetchInterval: ({ state }) =>

@@ -1,4 +1,4 @@
-import { searchKeys } from '../../api/queryKeys/search'
+import { dilemmaKeys } from '../../api/queryKeys/dilemmas'
 import { userKeys } from '../../api/queryKeys/users'
 import { useApiQuery } from '../api/useApiQuery'
 import { usePagedQuery } from '../api/usePagedQuery'
@@ -17,17 +17,18 @@ export function useUserSearch(query) {
 export function useTaggedDilemmas(tag) {
   return usePagedQuery({
     ...SHORT_LIVED,
-    queryKey: searchKeys.byTag(tag),
+    queryKey: dilemmaKeys.byTag(tag),
     request: (api, cursor) => api.searchDilemmas({ tag, cursor }),
   })
 }
 
 /** The most used tags that start with `prefix`. */
-export function usePopularTags(prefix) {
+export function usePopularTags(prefix, options) {
   return useApiQuery({
     ...(prefix && SHORT_LIVED),
-    queryKey: searchKeys.popularTags(prefix),
+    queryKey: dilemmaKeys.popularTags(prefix),
     request: (api) => api.listPopularTags({ prefix }),
     select: ({ items }) => items,
+    ...options,
   })
 }

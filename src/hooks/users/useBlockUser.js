@@ -17,7 +17,7 @@ export function useBlockUser({ onBlocked } = {}) {
   const { t } = useTranslation('users')
   const queryClient = useQueryClient()
   const { removeSearch } = useRecentSearches()
-  const { mutate, isPending } = useApiMutation({
+  const { mutate } = useApiMutation({
     request: (api, handle) => api.blockUser({ handle }),
     onSuccess({ id, handle }) {
       onBlocked?.()
@@ -36,5 +36,5 @@ export function useBlockUser({ onBlocked } = {}) {
     if (isConfirmed) mutate(handle)
   }
 
-  return { blockUser: ({ handle }) => mutate(handle), requestBlock, isBlocking: isPending }
+  return { blockUser: ({ handle }) => mutate(handle), requestBlock }
 }

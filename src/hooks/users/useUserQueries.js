@@ -1,4 +1,4 @@
-import { searchKeys } from '../../api/queryKeys/search'
+import { dilemmaKeys } from '../../api/queryKeys/dilemmas'
 import { userKeys } from '../../api/queryKeys/users'
 import { useApiQuery } from '../api/useApiQuery'
 import { usePagedQuery } from '../api/usePagedQuery'
@@ -13,7 +13,7 @@ export function useProfile(handle) {
 
 export function useUserDilemmas(handle) {
   return usePagedQuery({
-    queryKey: searchKeys.byAuthor(handle),
+    queryKey: dilemmaKeys.byAuthor(handle),
     request: (api, cursor) => api.listUserDilemmas({ handle, cursor }),
   })
 }

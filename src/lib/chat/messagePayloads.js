@@ -1,4 +1,5 @@
-import { getFieldLimits, normalizeText } from '../validation'
+import { normalizeText } from '../text'
+import { getFieldLimits } from '../validation'
 
 export const MAX_BODY_LENGTH = getFieldLimits('MessageSend', 'body').maxLength
 

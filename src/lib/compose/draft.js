@@ -1,4 +1,4 @@
-import { normalizeText } from '../validation'
+import { normalizeText } from '../text'
 import { MAX_OPTION_COUNT, MIN_OPTION_COUNT } from './limits'
 
 /**

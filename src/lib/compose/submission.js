@@ -1,5 +1,4 @@
-import { countCodePoints } from '../text'
-import { normalizeText } from '../validation'
+import { countCodePoints, normalizeText } from '../text'
 import { isOptionBlank } from './draft'
 import { MAX_LABEL_LENGTH, MAX_TEXT_LENGTH, MIN_OPTION_COUNT } from './limits'
 import { commitTagInput, getTagError } from './tags'

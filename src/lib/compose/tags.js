@@ -1,4 +1,4 @@
-import { normalizeText } from '../validation'
+import { normalizeText } from '../text'
 import { MAX_TAG_COUNT, MAX_TAG_LENGTH } from './limits'
 
 // Persian and Indic spelling needs the zero-width non-joiner and joiner.

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ConversationList } from '../../../components/chat/ConversationList'
 import { TabScreen } from '../../../components/navigation/TabScreen'
 
-export default function MessagesRoute() {
+export default function MessagesScreen() {
   const { t } = useTranslation()
 
   return (

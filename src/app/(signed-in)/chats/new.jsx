@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/ui/Sheet'
 import { useMemberSelection } from '../../../hooks/chat/useMemberSelection'
 import { useOpenDirectChat } from '../../../hooks/chat/useOpenDirectChat'
 
-export default function NewChatRoute() {
+export default function NewChatScreen() {
   const { t } = useTranslation('chat')
   const router = useRouter()
   const selection = useMemberSelection(1)

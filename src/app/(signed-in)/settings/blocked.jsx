@@ -5,14 +5,14 @@ import { PagedList } from '../../../components/ui/PagedList'
 import { RowSkeleton } from '../../../components/ui/RowSkeleton'
 import { Screen } from '../../../components/ui/Screen'
 import { UserRow } from '../../../components/users/UserRow'
-import { useBrowseFeedAction } from '../../../hooks/dilemmas/useBrowseFeedAction'
+import { useEmptyStateActions } from '../../../hooks/useEmptyStateActions'
 import { useUnblockUser } from '../../../hooks/users/useUnblockUser'
 import { useBlockedUsers } from '../../../hooks/users/useUserQueries'
 
 export default function BlockedUsersScreen() {
   const { t } = useTranslation('settings')
   const query = useBlockedUsers()
-  const action = useBrowseFeedAction()
+  const { browseFeedAction } = useEmptyStateActions()
   const requestUnblock = useUnblockUser()
 
   const renderUser = ({ item: user }) => (
@@ -41,7 +41,7 @@ export default function BlockedUsersScreen() {
           icon: 'ban-outline',
           title: t('blocked.emptyTitle'),
           message: t('blocked.emptyMessage'),
-          action,
+          action: browseFeedAction,
         }}
       />
     </Screen>

@@ -6,15 +6,15 @@ import { EmptyState } from '../../../components/ui/EmptyState'
 import { QueryState } from '../../../components/ui/QueryState'
 import { Screen } from '../../../components/ui/Screen'
 import { ScrollContainer } from '../../../components/ui/ScrollContainer'
-import { useBrowseFeedAction } from '../../../hooks/dilemmas/useBrowseFeedAction'
 import { useShareLink } from '../../../hooks/sharing/useShareLink'
+import { useEmptyStateActions } from '../../../hooks/useEmptyStateActions'
 
 /** Resolves a share link to its dilemma, whose vote then credits the sharer. */
 export default function ShareLinkScreen() {
   const { t } = useTranslation('sharing')
   const { shareId } = useLocalSearchParams()
   const { query, isUnavailable } = useShareLink(shareId)
-  const action = useBrowseFeedAction()
+  const { browseFeedAction } = useEmptyStateActions()
 
   return (
     <Screen title={t('dilemmas:title')}>
@@ -24,7 +24,7 @@ export default function ShareLinkScreen() {
             icon="unlink-outline"
             title={t('unavailable.title')}
             message={t('unavailable.message')}
-            action={action}
+            action={browseFeedAction}
           />
         </ScrollContainer>
       ) : (

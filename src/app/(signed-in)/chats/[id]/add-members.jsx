@@ -11,7 +11,7 @@ import { useConversation } from '../../../../hooks/chat/useConversation'
 import { useMemberSelection } from '../../../../hooks/chat/useMemberSelection'
 import { useGoBack } from '../../../../hooks/useGoBack'
 
-export default function AddMembersRoute() {
+export default function AddMembersScreen() {
   const { t } = useTranslation('chat')
   const { id } = useLocalSearchParams()
   const goBack = useGoBack()

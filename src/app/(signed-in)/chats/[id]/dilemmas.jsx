@@ -9,14 +9,14 @@ import { Screen } from '../../../../components/ui/Screen'
 import { SegmentedControl } from '../../../../components/ui/SegmentedControl'
 import { useChatAttachments } from '../../../../hooks/chat/useChatAttachments'
 import { DILEMMA_SOURCES, useSendableDilemmas } from '../../../../hooks/chat/useSendableDilemmas'
-import { useBrowseFeedAction } from '../../../../hooks/dilemmas/useBrowseFeedAction'
+import { useEmptyStateActions } from '../../../../hooks/useEmptyStateActions'
 import { useGoBack } from '../../../../hooks/useGoBack'
 
-export default function DilemmaPickerRoute() {
+export default function DilemmaPickerScreen() {
   const { t } = useTranslation('chat')
   const { id } = useLocalSearchParams()
   const goBack = useGoBack()
-  const browseFeedAction = useBrowseFeedAction()
+  const { browseFeedAction } = useEmptyStateActions()
   const { setDilemma } = useChatAttachments(id)
   const [source, setSource] = useState(DILEMMA_SOURCES[0])
   const query = useSendableDilemmas(source)

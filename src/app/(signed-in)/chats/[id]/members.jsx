@@ -5,18 +5,18 @@ import { MemberList } from '../../../../components/chat/MemberList'
 import { QueryState } from '../../../../components/ui/QueryState'
 import { RowSkeleton } from '../../../../components/ui/RowSkeleton'
 import { Screen } from '../../../../components/ui/Screen'
-import { useChatGoneState } from '../../../../hooks/chat/useChatGoneState'
+import { useChatNotFoundState } from '../../../../hooks/chat/useChatNotFoundState'
 import { useConversation } from '../../../../hooks/chat/useConversation'
 
-export default function MembersRoute() {
+export default function MembersScreen() {
   const { t } = useTranslation('chat')
   const { id } = useLocalSearchParams()
   const query = useConversation(id)
-  const goneState = useChatGoneState()
+  const notFoundState = useChatNotFoundState()
 
   return (
     <Screen title={t('group.members')} subtitle={query.data?.name}>
-      <QueryState query={query} skeleton={<RowSkeleton />} notFound={goneState}>
+      <QueryState query={query} skeleton={<RowSkeleton />} notFound={notFoundState}>
         {(group) => <MemberList group={group} />}
       </QueryState>
     </Screen>

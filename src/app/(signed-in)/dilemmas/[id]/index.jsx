@@ -8,15 +8,15 @@ import { DilemmaHeaderActions } from '../../../../components/dilemmas/DilemmaHea
 import { DilemmaSkeleton } from '../../../../components/dilemmas/DilemmaSkeleton'
 import { QueryState } from '../../../../components/ui/QueryState'
 import { Screen } from '../../../../components/ui/Screen'
-import { useBrowseFeedAction } from '../../../../hooks/dilemmas/useBrowseFeedAction'
 import { useDilemma } from '../../../../hooks/dilemmas/useDilemma'
 import { useLiveResults } from '../../../../hooks/dilemmas/useLiveResults'
+import { useEmptyStateActions } from '../../../../hooks/useEmptyStateActions'
 
 export default function DilemmaScreen() {
   const { t } = useTranslation('dilemmas')
   const { id, shareId, commentId } = useLocalSearchParams()
   const query = useDilemma(id)
-  const action = useBrowseFeedAction()
+  const { browseFeedAction } = useEmptyStateActions()
   const dilemma = query.error?.status === 404 ? undefined : query.data
   useLiveResults(dilemma)
 
@@ -39,7 +39,7 @@ export default function DilemmaScreen() {
           icon: 'eye-off-outline',
           title: t('notFound.title'),
           message: t('notFound.message'),
-          action,
+          action: browseFeedAction,
         }}
       >
         {renderContent}

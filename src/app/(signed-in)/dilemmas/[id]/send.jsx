@@ -5,7 +5,7 @@ import { SendDilemmaForm } from '../../../../components/chat/SendDilemmaForm'
 import { Screen } from '../../../../components/ui/Screen'
 import { useDilemma } from '../../../../hooks/dilemmas/useDilemma'
 
-export default function SendDilemmaRoute() {
+export default function SendDilemmaScreen() {
   const { t } = useTranslation('chat')
   const { id } = useLocalSearchParams()
   const { data: dilemma } = useDilemma(id)

@@ -9,12 +9,14 @@ import { ProfileCard, ProfileSkeleton } from '../../../../components/users/Profi
 import { ProfileMenuButton } from '../../../../components/users/ProfileMenuButton'
 import { useAccount } from '../../../../hooks/session/useAccount'
 import { useSession } from '../../../../hooks/session/useSession'
+import { useEmptyStateActions } from '../../../../hooks/useEmptyStateActions'
 import { useProfileNotFoundState } from '../../../../hooks/users/useProfileNotFoundState'
 import { useProfile, useUserDilemmas } from '../../../../hooks/users/useUserQueries'
 
 export default function ProfileScreen() {
   const { t } = useTranslation('users')
   const router = useRouter()
+  const { postDilemmaAction } = useEmptyStateActions()
   const { handle } = useLocalSearchParams()
   const { accountId } = useSession()
   const { data: account } = useAccount()
@@ -40,7 +42,7 @@ export default function ProfileScreen() {
   const emptyDetails = isOwn
     ? {
         message: t('profile.ownEmptyMessage'),
-        action: { label: t('profile.post'), onPress: () => router.push('/compose') },
+        action: postDilemmaAction,
       }
     : { message: t('profile.emptyMessage', { name: profile?.displayName }) }
 

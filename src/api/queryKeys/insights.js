@@ -1,3 +1,0 @@
-export const insightKeys = {
-  detail: (dilemmaId) => ['insights', dilemmaId],
-}

@@ -1,5 +1,0 @@
-export const safetyKeys = {
-  accountStatus: () => ['safety', 'accountStatus'],
-  otherSessions: () => ['safety', 'otherSessions'],
-  supportContact: () => ['safety', 'supportContact'],
-}

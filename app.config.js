@@ -8,7 +8,11 @@ module.exports = ({ config }) => {
     return config
   }
 
-  const { hostname } = new URL(serverUrl)
+  const { hostname, protocol } = new URL(serverUrl)
+  // Android blocks cleartext in a release build, where the app would only ever show "Offline".
+  if (process.env.NODE_ENV === 'production' && protocol !== 'https:') {
+    throw new Error(`TOSSUP_SERVER_URL must use https in a release build; got ${serverUrl}`)
+  }
   const shareLinkFilter = {
     action: 'VIEW',
     autoVerify: true,

@@ -62,6 +62,10 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'Put the browser implementation in dev/ and pass it in as a service.',
         },
+        {
+          selector: "Property[key.name=/^font(Style|Weight)$/][value.value!='normal']",
+          message: 'Android answers this with the system font. Set fontFamily from `fonts`.',
+        },
       ],
     },
   },

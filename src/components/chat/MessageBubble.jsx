@@ -3,7 +3,7 @@ import { use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { radii, spacing } from '../../constants/theme'
+import { fonts, radii, spacing } from '../../constants/theme'
 import { defineStyles } from '../../hooks/theme/defineStyles'
 import { describeMessage } from '../../lib/chat/conversations'
 import { splitLinks } from '../../lib/chat/links'
@@ -118,5 +118,5 @@ const useStyles = defineStyles((colors) => ({
   belowHeader: { marginTop: 6 },
   body: { fontSize: 16, lineHeight: 22 },
   link: { textDecorationLine: 'underline' },
-  placeholder: { fontStyle: 'italic', lineHeight: 22 },
+  placeholder: { fontFamily: fonts.italic, lineHeight: 22 },
 }))

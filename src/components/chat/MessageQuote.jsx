@@ -1,7 +1,7 @@
 import { use } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
+import { fonts, MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { defineStyles } from '../../hooks/theme/defineStyles'
 import { describeMessage } from '../../lib/chat/conversations'
 import { Pressable } from '../ui/Pressable'
@@ -62,5 +62,5 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.surfaceVariant,
   },
   onBrand: { borderLeftColor: colors.onBrandSecondary, backgroundColor: colors.brandOverlay },
-  placeholder: { fontStyle: 'italic' },
+  placeholder: { fontFamily: fonts.italic },
 }))

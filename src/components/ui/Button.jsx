@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Button as PaperButton } from 'react-native-paper'
 
 import { fontScaleCaps, MIN_TOUCH_TARGET, radii, spacing, typography } from '../../constants/theme'
@@ -47,22 +47,25 @@ export function Button({
       <Icon name={icon} size={20} color={iconColor} />
     )
 
+  // On iOS Paper splits a style between two nested views, and `minWidth` goes to the inner one.
   return (
-    <PaperButton
-      mode={background ? 'contained' : 'text'}
-      buttonColor={colors[background]}
-      textColor={colors[foreground]}
-      icon={icon || loading ? renderIcon : undefined}
-      disabled={disabled}
-      onPress={() => !loading && onPress()}
-      accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={fontScaleCaps.button}
-      style={[styles.button, style]}
-      contentStyle={styles[size]}
-      labelStyle={[styles.label, !icon && !loading && styles.labelOnly]}
-    >
-      {label}
-    </PaperButton>
+    <View style={[styles.button, style]}>
+      <PaperButton
+        mode={background ? 'contained' : 'text'}
+        buttonColor={colors[background]}
+        textColor={colors[foreground]}
+        icon={icon || loading ? renderIcon : undefined}
+        disabled={disabled}
+        onPress={() => !loading && onPress()}
+        accessibilityLabel={accessibilityLabel}
+        maxFontSizeMultiplier={fontScaleCaps.button}
+        style={styles.button}
+        contentStyle={styles[size]}
+        labelStyle={[styles.label, !icon && !loading && styles.labelOnly]}
+      >
+        {label}
+      </PaperButton>
+    </View>
   )
 }
 

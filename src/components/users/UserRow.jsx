@@ -10,15 +10,12 @@ import { Text } from '../ui/Text'
 /**
  * A person in a list. Pressing the row opens their profile.
  *
- * @param {object} props - Other props, such as `role` and `aria-checked`, go to the pressable part.
+ * @param {object} props
  * @param {import('../../api/generated/types').UserSummary} props.user
  * @param {(() => void) | null} [props.onPress] - Replaces opening the profile; null disables it.
- * @param {string} [props.subtitle] - Replaces the handle.
- * @param {boolean} [props.online]
- * @param {import('react').ReactNode} [props.accessory] - At the end of the pressable part.
  * @param {import('react').ReactNode} [props.trailing] - Outside the pressable part, so may be a button.
  */
-export function UserRow({ user, onPress, subtitle, online, accessory, trailing, ...rowProps }) {
+export function UserRow({ user, onPress, trailing }) {
   const openProfile = useOpenProfile()
   const Row = onPress === null ? View : Pressable
   const pressProps = onPress !== null && {
@@ -29,12 +26,8 @@ export function UserRow({ user, onPress, subtitle, online, accessory, trailing, 
 
   return (
     <View style={styles.container}>
-      <Row
-        style={[styles.main, trailing && styles.mainBeforeTrailing]}
-        {...pressProps}
-        {...rowProps}
-      >
-        <Avatar user={user} size={44} online={online} />
+      <Row style={[styles.main, trailing && styles.mainBeforeTrailing]} {...pressProps}>
+        <Avatar user={user} size={44} />
         <View style={styles.names}>
           <View style={styles.nameRow}>
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
@@ -43,10 +36,9 @@ export function UserRow({ user, onPress, subtitle, online, accessory, trailing, 
             <RankBadge rank={user.rank} />
           </View>
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
-            {subtitle ?? `@${user.handle}`}
+            {`@${user.handle}`}
           </Text>
         </View>
-        {accessory}
       </Row>
       {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>

@@ -84,7 +84,15 @@ class Option(SQLModel, table=True):
 
 class Vote(SQLModel, table=True):
     __tablename__ = "votes"
-    __table_args__ = (Index(None, "user_id", "created_at", "dilemma_id"),)
+    __table_args__ = (
+        Index(None, "user_id", "created_at", "dilemma_id"),
+        Index(
+            "ix_votes_insights",
+            "dilemma_id",
+            "sequence_number",
+            postgresql_include=["seconds_after_post", "voter_age", "voter_gender"],
+        ),
+    )
 
     dilemma_id: UUID = Field(foreign_key="dilemmas.id", primary_key=True)
     user_id: UUID = Field(foreign_key="users.id", primary_key=True)

@@ -852,6 +852,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("dilemma_id", "user_id", name=op.f("pk_votes")),
     )
     op.create_index(
+        "ix_votes_insights",
+        "votes",
+        ["dilemma_id", "sequence_number"],
+        unique=False,
+        postgresql_include=["seconds_after_post", "voter_age", "voter_gender"],
+    )
+    op.create_index(
         op.f("ix_votes_user_id_created_at_dilemma_id"),
         "votes",
         ["user_id", "created_at", "dilemma_id"],
@@ -861,6 +868,11 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_votes_user_id_created_at_dilemma_id"), table_name="votes")
+    op.drop_index(
+        "ix_votes_insights",
+        table_name="votes",
+        postgresql_include=["seconds_after_post", "voter_age", "voter_gender"],
+    )
     op.drop_table("votes")
     op.drop_index(op.f("ix_reactions_user_id"), table_name="reactions")
     op.drop_table("reactions")

@@ -17,3 +17,16 @@ export async function findResetCode(backend, user) {
   const { data: emails } = await backend.api.get('/dev/emails')
   return emails.findLast(({ recipient }) => recipient === user.email)?.text.match(/\d{6}/)?.[0]
 }
+
+/** Dismisses every open report, so that the next one is at the top of the queue. */
+export async function clearQueue(backend) {
+  const { api } = await backend.signInTestAccount('moderator')
+  let cursor
+  do {
+    const { data: page } = await api.listModerationQueue({ cursor })
+    for (const { targetKind, targetId } of page.items) {
+      await api.applyModerationAction(null, { targetKind, targetId, action: 'dismiss' })
+    }
+    cursor = page.nextCursor
+  } while (cursor)
+}

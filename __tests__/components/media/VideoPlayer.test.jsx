@@ -126,8 +126,21 @@ test('pauses when another screen opens', async () => {
   expect(getPlayer().playing).toBe(false)
 })
 
+test('keeps playing through the stall that follows a seek', async () => {
+  await renderPlaying()
+  await advanceTime(1000)
+  const slider = screen.getByTestId('scrub-slider', { includeHiddenElements: true })
+  fireEvent(slider, 'slidingComplete', 30)
+
+  getPlayer().playing = false
+  emit('playingChange', { isPlaying: false })
+
+  expect(screen.getByRole('button', { name: 'Pause video' })).toBeOnTheScreen()
+})
+
 test('shows Play after the system pauses it', async () => {
   await renderPlaying()
+  await advanceTime(1000)
 
   getPlayer().pause()
   emit('playingChange', { isPlaying: false })

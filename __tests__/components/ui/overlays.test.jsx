@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native'
-import { AccessibilityInfo, Keyboard, Modal } from 'react-native'
+import { AccessibilityInfo, DeviceEventEmitter, Keyboard, Modal, ScrollView } from 'react-native'
 
 import { Sheet } from '../../../src/components/ui/Sheet'
 import { requestConfirmation, showActionMenu } from '../../../src/components/ui/SheetHost'
@@ -75,6 +75,15 @@ test('opening a sheet dismisses the keyboard', async () => {
   await openOverlay(() => requestConfirmation(CONFIRMATION))
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1)
+})
+
+test('a sheet scrolls to its end, where its input is, when the keyboard opens', async () => {
+  await renderScreen(<Sheet visible onClose={jest.fn()} />)
+  await finishAnimations()
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}))
+
+  expect(screen.UNSAFE_getByType(ScrollView).instance.scrollToEnd).toHaveBeenCalledTimes(1)
 })
 
 test('a toast is announced and then disappears', async () => {

@@ -1,9 +1,11 @@
 import { useEventListener } from 'expo'
 import { useVideoPlayer, VideoView } from 'expo-video'
-import { useEffect, useEffectEvent } from 'react'
+import { useEffect, useEffectEvent, useRef } from 'react'
 import { StyleSheet } from 'react-native'
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25
+// For a moment after a seek, iOS can report a ready player that is not playing. It resumes by itself.
+const SEEK_SETTLE_MS = 1000
 
 /** expo-video's player is a native object that is controlled by assigning to its properties. */
 const configurePlayer = (player, properties) => Object.assign(player, properties)
@@ -17,11 +19,13 @@ const configurePlayer = (player, properties) => Object.assign(player, properties
  */
 export function VideoSurface({ source, playback }) {
   const { isPlaying, isMuted, seekRequest } = playback
+  const seekTimeMsRef = useRef(0)
   const player = useVideoPlayer(source, (newPlayer) =>
     configurePlayer(newPlayer, { timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SECONDS }),
   )
 
   useEffect(() => {
+    seekTimeMsRef.current = Date.now()
     configurePlayer(player, { currentTime: seekRequest.positionSec })
   }, [player, seekRequest])
   useEffect(() => {
@@ -40,6 +44,7 @@ export function VideoSurface({ source, playback }) {
   useEventListener(player, 'statusChange', (event) => playback.handleStatusChange(event.status))
   useEventListener(player, 'playToEnd', playback.handleEnd)
   useEventListener(player, 'playingChange', (event) => {
+    if (Date.now() - seekTimeMsRef.current < SEEK_SETTLE_MS) return
     // The system pauses a ready player for a call, unplugged headphones or the background.
     const wasInterrupted = !event.isPlaying && !player.playing && player.status === 'readyToPlay'
     if (wasInterrupted) playback.pause()

@@ -1,8 +1,8 @@
-import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '../../constants/theme'
+import { useAnnouncement } from '../../hooks/useAnnouncement'
 import { Button } from '../ui/Button'
 import { EmptyState } from '../ui/EmptyState'
 import { ListRow } from '../ui/ListRow'
@@ -16,10 +16,7 @@ import { ListRow } from '../ui/ListRow'
 export function ReportConfirmation({ handle, onBlock, onDone }) {
   const { t } = useTranslation('reports')
   const title = t('sent.title')
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title)
-  }, [title])
+  useAnnouncement(title)
 
   return (
     <>

@@ -1,5 +1,6 @@
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Modal from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -44,6 +45,14 @@ export function Sheet({
   const insets = useSafeAreaInsets()
   const isMotionReduced = useReducedMotion()
   const { isPresented, release } = useSheetPresentation(visible)
+  const scrollRef = useRef(null)
+
+  // The keyboard shortens the sheet, and iOS leaves its input, which comes last, out of view.
+  useEffect(() => {
+    if (!isPresented) return undefined
+    const listener = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd())
+    return () => listener.remove()
+  }, [isPresented])
 
   function handleModalHide() {
     setTimeout(() => {
@@ -96,6 +105,7 @@ export function Sheet({
             <View style={styles.handle} />
           </Pressable>
           <ScrollView
+            ref={scrollRef}
             bounces={false}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[

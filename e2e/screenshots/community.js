@@ -38,6 +38,7 @@ defineScreenshots('comments-empty', {
   setUp: setUpNewDilemma,
   states: ['default', 'loading', 'error'],
   requests: /\/comments$/,
+  appOptions: { settings: { pushPermission: 'granted' } },
 })
 defineScreenshots('comments-reply', {
   setUp: setUpDiscussion,

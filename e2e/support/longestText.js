@@ -17,9 +17,10 @@ export const LONGEST_NAME = 'Maximiliana'.padEnd(MAX_LENGTHS.displayName, FILLER
 /** Answers `route` with the server's JSON, after padding each user-written text to its limit. */
 export async function respondWithLongestText(route) {
   const response = await route.fetch()
-  if (!response.headers()['content-type']?.includes('json')) return route.fulfill({ response })
+  const text = await response.text()
+  if (!text) return route.fulfill({ response })
 
-  const json = JSON.parse(await response.text(), (field, value) =>
+  const json = JSON.parse(text, (field, value) =>
     value && field in MAX_LENGTHS ? value.padEnd(MAX_LENGTHS[field], FILLER) : value,
   )
   return route.fulfill({ response, json })

@@ -106,6 +106,8 @@ export function defineScreenshots(name, scenario) {
       })
       await interact?.(page, { ...data, backend, state })
       await finish?.(page)
+      // A phone has no hover state.
+      await page.mouse.move(0, 0)
       await waitUntilSettled(page, { isLoading: isLoading || scenario.isLoading })
       await captureColorSchemes(page, `${name}.${state}`)
       await page.unrouteAll({ behavior: 'ignoreErrors' })

@@ -89,7 +89,7 @@ const STEP_SHAPE = {
 }
 
 const useStyles = defineStyles((colors) => ({
-  card: { paddingBottom: 0 },
+  card: { paddingHorizontal: spacing.md, paddingBottom: 0 },
   columns: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   column: { flex: 1, alignItems: 'center', gap: spacing.xs },
   name: { maxWidth: '100%' },

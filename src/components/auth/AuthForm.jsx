@@ -15,7 +15,11 @@ import { Text } from '../ui/Text'
  */
 export function AuthForm({ title, subtitle, footer, children }) {
   return (
-    <FormContainer footer={footer} contentContainerStyle={styles.content}>
+    <FormContainer
+      footer={footer}
+      footerStyle={styles.footer}
+      contentContainerStyle={styles.content}
+    >
       <View style={styles.introduction}>
         <Text role="heading" variant="display">
           {title}
@@ -29,5 +33,6 @@ export function AuthForm({ title, subtitle, footer, children }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingTop: spacing.xl },
+  footer: { paddingHorizontal: spacing.xl },
   introduction: { gap: spacing.xs, marginBottom: spacing.sm },
 })

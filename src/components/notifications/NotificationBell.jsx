@@ -5,7 +5,6 @@ import { View } from 'react-native'
 import { radii } from '../../constants/theme'
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount'
 import { defineStyles } from '../../hooks/theme/defineStyles'
-import { Badge } from '../ui/Badge'
 import { IconButton } from '../ui/IconButton'
 
 export function NotificationBell() {
@@ -22,23 +21,22 @@ export function NotificationBell() {
         label={count > 0 ? t('common:navigation.unreadTab', { label: title, count }) : title}
         onPress={() => router.push('/notifications')}
       />
-      {count > 0 && (
-        <View aria-hidden style={styles.badge}>
-          <Badge count={count} />
-        </View>
-      )}
+      {count > 0 && <View style={styles.unreadDot} />}
     </View>
   )
 }
 
 const useStyles = defineStyles((colors) => ({
-  badge: {
+  unreadDot: {
     position: 'absolute',
-    top: 1,
-    right: 0,
-    padding: 2,
+    top: 8,
+    right: 9,
+    width: 13,
+    height: 13,
     pointerEvents: 'none',
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.error,
   },
 }))

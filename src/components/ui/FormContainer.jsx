@@ -15,8 +15,9 @@ const FIELD_CLEARANCE = 56
  *
  * @param {object} props - Also takes the props of ScrollView.
  * @param {import('react').ReactNode} [props.footer] - Stays above the keyboard.
+ * @param {object} [props.footerStyle]
  */
-export function FormContainer({ footer, contentContainerStyle, ...scrollProps }) {
+export function FormContainer({ footer, footerStyle, contentContainerStyle, ...scrollProps }) {
   const contentStyle = useContentStyle()
   const bottomInset = useBottomInset()
   const [footerHeight, setFooterHeight] = useState(0)
@@ -31,7 +32,10 @@ export function FormContainer({ footer, contentContainerStyle, ...scrollProps })
       />
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          <ScreenFooter
+            style={footerStyle}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
             {footer}
           </ScreenFooter>
         </KeyboardStickyView>

@@ -78,6 +78,7 @@ function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
         <PagedList
           ref={listRef}
           grouped
+          compactError
           query={query}
           items={items}
           renderItem={renderRow}

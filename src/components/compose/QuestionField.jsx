@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { MAX_TAG_COUNT, MAX_TEXT_LENGTH } from '../../lib/compose/limits'
 import { removeTag } from '../../lib/compose/tags'
+import { getQuestionStyle } from '../../lib/questionStyle'
 import { countCodePoints } from '../../lib/text'
 import { CharacterCounter } from '../ui/CharacterCounter'
 import { Chip } from '../ui/Chip'
@@ -35,7 +36,7 @@ export function QuestionField({ text, tags, tagInput, editDraft }) {
         autoFocus={text === ''}
         value={text}
         onChangeText={(nextText) => editDraft((draft) => ({ ...draft, text: nextText }))}
-        style={styles.input}
+        style={[styles.input, getQuestionStyle(text)]}
       />
       <FieldError
         error={

@@ -5,9 +5,9 @@ import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { useOpenProfile } from '../../hooks/users/useOpenProfile'
 import { Avatar } from '../ui/Avatar'
 import { Pressable } from '../ui/Pressable'
-import { RankBadge } from '../ui/RankBadge'
 import { RelativeTime } from '../ui/RelativeTime'
 import { Text } from '../ui/Text'
+import { RankedName } from '../users/RankedName'
 import { CountdownChip } from './Countdown'
 
 /**
@@ -29,12 +29,7 @@ export function DilemmaHeader({ dilemma }) {
       >
         <Avatar user={author} />
         <View style={styles.names}>
-          <View style={styles.nameRow}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-              {author.displayName}
-            </Text>
-            <RankBadge rank={author.rank} />
-          </View>
+          <RankedName user={author} />
           <View style={styles.handleRow}>
             <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.name}>
               {`@${author.handle}`}
@@ -64,7 +59,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
   },
   names: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   handleRow: { flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
 })

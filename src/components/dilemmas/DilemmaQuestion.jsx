@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { fonts, MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
-import { countCodePoints } from '../../lib/text'
+import { getQuestionStyle } from '../../lib/questionStyle'
 import { Pressable } from '../ui/Pressable'
 import { Text } from '../ui/Text'
-
-// Longer questions are set smaller, so that their options stay on screen.
-const MAX_LARGE_TEXT_LENGTH = 140
 
 /**
  * The question and its tags.
@@ -20,13 +17,12 @@ const MAX_LARGE_TEXT_LENGTH = 140
 export function DilemmaQuestion({ dilemma, onPress }) {
   const { t } = useTranslation('dilemmas')
   const router = useRouter()
-  const isLong = countCodePoints(dilemma.text) > MAX_LARGE_TEXT_LENGTH
 
   const question = (
     <Text
       variant="question"
       role={onPress ? undefined : 'heading'}
-      style={isLong && styles.longText}
+      style={getQuestionStyle(dilemma.text)}
     >
       {dilemma.text}
     </Text>
@@ -52,7 +48,6 @@ export function DilemmaQuestion({ dilemma, onPress }) {
             <Pressable
               key={tag}
               role="link"
-
               onPress={() => router.push({ pathname: '/tags/[tag]', params: { tag } })}
               style={styles.tag}
             >
@@ -69,7 +64,6 @@ export function DilemmaQuestion({ dilemma, onPress }) {
 
 const styles = StyleSheet.create({
   container: { gap: 2 },
-  longText: { fontSize: 17, lineHeight: 24 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   // Padding that the margin cancels extends a line of text to the minimum touch target.
   questionTarget: { paddingVertical: spacing.sm, marginVertical: -spacing.sm },

@@ -5,7 +5,10 @@ import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { useOpenSearchResult } from '../../hooks/search/useOpenSearchResult'
 import { Card } from '../ui/Card'
 import { Chip } from '../ui/Chip'
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton'
 import { Text } from '../ui/Text'
+
+const SKELETON_CHIP_WIDTHS = [68, 60, 56, 72, 64, 76, 58, 70]
 
 /**
  * A card whose children wrap like words.
@@ -56,6 +59,21 @@ export function TagCard({ title, tags }) {
   )
 }
 
+export function TagCardSkeleton() {
+  return (
+    <Card>
+      <SkeletonGroup>
+        <Skeleton width={110} height={16} />
+        <View style={styles.skeletonChips}>
+          {SKELETON_CHIP_WIDTHS.map((width) => (
+            <Skeleton key={width} width={width} height={28} />
+          ))}
+        </View>
+      </SkeletonGroup>
+    </Card>
+  )
+}
+
 const styles = StyleSheet.create({
   titleRow: {
     flexDirection: 'row',
@@ -71,5 +89,12 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
+  },
+  skeletonChips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: spacing.lg,
+    marginTop: spacing.lg,
   },
 })

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next'
 
-import { radii } from '../../constants/theme'
 import { useOpenSearchResult } from '../../hooks/search/useOpenSearchResult'
 import { useRecentSearches } from '../../hooks/search/useRecentSearches'
 import { usePopularTags } from '../../hooks/search/useSearchQueries'
@@ -10,9 +9,8 @@ import { Chip } from '../ui/Chip'
 import { EmptyState } from '../ui/EmptyState'
 import { ErrorState } from '../ui/ErrorState'
 import { ScrollContainer } from '../ui/ScrollContainer'
-import { Skeleton, SkeletonGroup } from '../ui/Skeleton'
 import { SuggestedUsers } from '../users/SuggestedUsers'
-import { ChipCard, TagCard } from './ChipCard'
+import { ChipCard, TagCard, TagCardSkeleton } from './ChipCard'
 
 /** What Search shows before anything is typed. */
 export function SearchStart() {
@@ -22,14 +20,9 @@ export function SearchStart() {
   const refresh = () => Promise.all([tags.refetch(), suggestions.refetch()])
 
   function renderTags() {
-    if (tags.isLoading) {
-      return (
-        <SkeletonGroup>
-          <Skeleton height={144} radius={radii.card} />
-        </SkeletonGroup>
-      )
-    }
-    if (!tags.data) return <ErrorState compact error={tags.error} onRetry={refresh} />
+    if (tags.isLoading) return <TagCardSkeleton />
+    if (!tags.data)
+      return <ErrorState compact={Boolean(suggestions.data)} error={tags.error} onRetry={refresh} />
     if (tags.data.length > 0) return <TagCard title={t('popularTags')} tags={tags.data} />
     return (
       <EmptyState

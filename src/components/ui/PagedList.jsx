@@ -28,6 +28,7 @@ const SCROLL_ANCHORING = { disabled: true }
  * @param {import('react').ReactNode} [props.header]
  * @param {import('react').ReactNode} [props.footer]
  * @param {object[]} [props.items] - Replaces `query.items`, such as to add pending rows.
+ * @param {boolean} [props.compactError] - For an error state below a tall header.
  * @param {boolean} [props.grouped] - Draws the rows inside one card.
  * @param {number} [props.gap] - Space between rows.
  */
@@ -39,6 +40,7 @@ export function PagedList({
   header,
   footer,
   items = query.items,
+  compactError = empty?.compact,
   grouped = false,
   gap = grouped ? 0 : spacing.md,
   contentContainerStyle,
@@ -79,7 +81,7 @@ export function PagedList({
           query={query}
           skeleton={skeleton}
           empty={empty}
-          hasHeader={Boolean(header)}
+          compactError={compactError}
         />
       }
       ListFooterComponent={
@@ -99,10 +101,10 @@ export function PagedList({
   )
 }
 
-function ListPlaceholder({ query, skeleton, empty, hasHeader }) {
+function ListPlaceholder({ query, skeleton, empty, compactError }) {
   if (query.isPending && !query.isPaused) return skeleton
   if (query.data === undefined) {
-    return <ErrorState error={query.error} onRetry={query.refetch} compact={hasHeader} />
+    return <ErrorState error={query.error} onRetry={query.refetch} compact={compactError} />
   }
   return !empty || isValidElement(empty) ? empty : <EmptyState {...empty} />
 }

@@ -4,8 +4,8 @@ import { spacing } from '../../constants/theme'
 import { useOpenProfile } from '../../hooks/users/useOpenProfile'
 import { Avatar } from '../ui/Avatar'
 import { Pressable } from '../ui/Pressable'
-import { RankBadge } from '../ui/RankBadge'
 import { Text } from '../ui/Text'
+import { RankedName } from './RankedName'
 
 /**
  * A person in a list. Pressing the row opens their profile.
@@ -29,12 +29,7 @@ export function UserRow({ user, onPress, trailing }) {
       <Row style={[styles.main, trailing && styles.mainBeforeTrailing]} {...pressProps}>
         <Avatar user={user} size={44} />
         <View style={styles.names}>
-          <View style={styles.nameRow}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
-              {user.displayName}
-            </Text>
-            <RankBadge rank={user.rank} />
-          </View>
+          <RankedName user={user} />
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
             {`@${user.handle}`}
           </Text>
@@ -57,8 +52,5 @@ const styles = StyleSheet.create({
   },
   mainBeforeTrailing: { paddingRight: spacing.sm },
   names: { flex: 1 },
-  // The badge moves to its own line rather than cut the name short.
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flexShrink: 1 },
   trailing: { paddingRight: spacing.lg },
 })

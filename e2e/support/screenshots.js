@@ -58,7 +58,8 @@ const STATES = {
   },
 }
 
-export const ALL_STATES = Object.keys(STATES)
+/** The states of a screen that loads data. `longest` stands in for `small`. */
+export const ALL_STATES = ['default', 'longest', 'loading', 'error', 'offline']
 
 async function captureColorSchemes(page, fileStem) {
   const area = path.basename(test.info().titlePath[0], '.js')

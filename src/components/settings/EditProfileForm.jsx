@@ -48,6 +48,7 @@ export function EditProfileForm({ account }) {
   return (
     <FormContainer
       contentContainerStyle={styles.content}
+      footerStyle={styles.footer}
       footer={
         <>
           <FormError message={errorMessage} />
@@ -85,6 +86,7 @@ export function EditProfileForm({ account }) {
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.lg },
   content: { paddingTop: spacing.xl, paddingHorizontal: spacing.lg },
   genderNote: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
 })

@@ -1,3 +1,4 @@
+import { getButton } from './support/buttons'
 import {
   createChat,
   createUsers,
@@ -10,8 +11,6 @@ import {
 import { expect, test } from './support/fixtures'
 import { chooseFiles, createMediaFiles } from './support/mediaFiles'
 import { setOffline } from './support/network'
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 
 test('acceptance check 8: block works both ways', async ({ backend, openApp }) => {
   const [ana, ben] = await createUsers(backend, ['Ana', 'Ben'])

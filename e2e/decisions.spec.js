@@ -1,3 +1,5 @@
+import { getButton } from './support/buttons'
+import { fillDraft, postDraft } from './support/compose'
 import { castVotes, getCard, makeUnique, recordOutcome } from './support/dilemmas'
 import { expect, test } from './support/fixtures'
 
@@ -48,7 +50,7 @@ test('end voting now: the author confirms, and a viewer sees the final result', 
   const page = await openApp(author, path)
 
   await page.getByRole('button', { name: /^End voting now/ }).click()
-  await page.getByRole('button', { name: 'End voting', exact: true }).click()
+  await getButton(page, 'End voting').click()
 
   await expect(getCard(page, dilemma).getByText('Ended')).toBeVisible()
   await expect(viewerCard.getByText('Oslo came first')).toBeVisible()
@@ -81,14 +83,10 @@ test('needs votes: a dilemma is in the row until the viewer votes on it', async 
 }) => {
   const viewer = await backend.createUser()
   // The row is short, so the viewer first answers the dilemmas that would come before this one.
-  const listWaiting = async () => (await viewer.api.listDilemmasNeedingVotes()).data.items
+  const getFirstInRow = async () => (await viewer.api.listDilemmasNeedingVotes()).data.items[0]
   const { dilemma } = await createDilemma(backend, { durationHours: 1 })
-  for (
-    let waiting = await listWaiting();
-    waiting[0].id !== dilemma.id;
-    waiting = await listWaiting()
-  ) {
-    await backend.castVote(viewer, waiting[0])
+  for (let first = await getFirstInRow(); first.id !== dilemma.id; first = await getFirstInRow()) {
+    await backend.castVote(viewer, first)
   }
   const page = await openApp(viewer)
   const tile = page
@@ -120,4 +118,47 @@ test('my votes: the profile leads to what I voted on and what became of it', asy
   const card = getCard(page, dilemma)
   await expect(card.getByRole('img', { name: 'Oslo, 100%, your vote' })).toBeVisible()
   await expect(card).toContainText('Theo went with Lisbon')
+})
+
+test('who can vote: an unlisted dilemma is in no feed, but takes votes from its link', async ({
+  backend,
+  openApp,
+}) => {
+  const [author, voter] = await Promise.all([backend.createUser(), backend.createUser()])
+  const authorPage = await openApp(author, '/compose')
+  await fillDraft(authorPage, { text: 'Surprise party on Friday?', labels: ['Friday', 'Saturday'] })
+  await authorPage.getByRole('button', { name: /Who can vote/ }).click()
+  await authorPage.getByRole('radio', { name: /Only people with the link/ }).click()
+  await expect(authorPage.getByText(/guess who chose what/)).toBeVisible()
+  const id = await postDraft(authorPage)
+
+  const { data: feed } = await voter.api.getFeed({ tab: 'for_you' })
+  expect(feed.items.map((dilemma) => dilemma.id)).not.toContain(id)
+
+  const voterPage = await openApp(voter, `/dilemmas/${id}`)
+  await getButton(voterPage, 'Saturday').click()
+  await expect(voterPage.getByRole('img', { name: /Saturday.*100%/ })).toBeVisible()
+})
+
+test('closing: the author, a voter and a saver are notified once', async ({ backend, openApp }) => {
+  const [author, voter, saver] = await Promise.all([1, 2, 3].map(() => backend.createUser()))
+  const text = makeUnique('Window or aisle?')
+  const dilemma = await backend.createDilemma(author, { text, durationHours: 1 })
+  await backend.castVote(voter, dilemma, 1)
+  await Promise.all([voter, saver].map((user) => user.api.saveDilemma({ id: dilemma.id })))
+  const voterPage = await openApp(voter)
+  await expect(getButton(voterPage, 'Notifications')).toBeVisible()
+
+  // Each call also runs the minute jobs.
+  await backend.advanceClock(61 * 60)
+  await backend.advanceClock(60)
+
+  await voterPage.getByRole('button', { name: 'Notifications, 1 unread' }).click()
+  const getResultRow = (page) =>
+    page.getByRole('button', { name: 'Voting has ended: Coffee came first' })
+  await getResultRow(voterPage).click()
+  await expect(voterPage).toHaveURL(new RegExp(`/dilemmas/${dilemma.id}$`))
+  for (const user of [author, saver]) {
+    await expect(getResultRow(await openApp(user, '/notifications'))).toHaveCount(1)
+  }
 })

@@ -1,26 +1,19 @@
-import { randomUUID } from 'node:crypto'
-
+import { getButton } from './support/buttons'
 import { getCard, makeUnique } from './support/dilemmas'
 import { expect, test } from './support/fixtures'
 import { clearQueue, findResetCode, reportTarget } from './support/moderation'
+import { fillCredentialsStep } from './support/onboarding'
 import { VIEWPORTS } from './support/viewports'
 
-const pressButton = (parent, name) => parent.getByRole('button', { name }).click()
 const getModerationCard = (page, text) => page.getByRole('article').filter({ hasText: text })
 
 async function reportOpenDilemma(page) {
-  await pressButton(page, 'More')
-  await pressButton(page, 'Report')
-  await pressButton(page, /Harassment/)
+  await getButton(page, 'More actions').click()
+  await getButton(page, 'Report dilemma').click()
+  await getButton(page, /Harassment/).click()
   await page.getByLabel('Note (optional)').fill('This is about a classmate.')
-  await pressButton(page, 'Send report')
+  await getButton(page, 'Send report').click()
   await expect(page.getByText('Thanks for telling us')).toBeVisible()
-}
-
-async function signIn(page, email, password) {
-  await page.getByLabel('Email').fill(email)
-  await page.getByLabel('Password', { exact: true }).fill(password)
-  await pressButton(page, /^Sign in$/)
 }
 
 test.beforeEach(({ backend }) => clearQueue(backend))
@@ -30,13 +23,13 @@ test('a reported dilemma is hidden, and restored from the log', async ({ backend
   const dilemma = await backend.createDilemma(author, { text: makeUnique('Rate my classmate') })
   const reporterPage = await openApp(await backend.createUser(), `/dilemmas/${dilemma.id}`)
   await reportOpenDilemma(reporterPage)
-  await pressButton(reporterPage, 'Done')
+  await getButton(reporterPage, 'Done').click()
   await expect(reporterPage).toHaveURL(`/dilemmas/${dilemma.id}`)
 
   const moderatorPage = await openApp(await backend.signInTestAccount('moderator'), '/moderation')
   const queueCard = getModerationCard(moderatorPage, dilemma.text)
   await expect(queueCard).toContainText('This is about a classmate.')
-  await pressButton(queueCard, 'Hide content')
+  await getButton(queueCard, 'Hide content').click()
   await expect(moderatorPage.getByText('Content hidden')).toBeVisible()
 
   const authorPage = await openApp(author, `/dilemmas/${dilemma.id}`)
@@ -44,9 +37,9 @@ test('a reported dilemma is hidden, and restored from the log', async ({ backend
   const readerPage = await openApp(await backend.createUser(), `/dilemmas/${dilemma.id}`)
   await expect(readerPage.getByText('This dilemma isn’t available')).toBeVisible()
 
-  await pressButton(moderatorPage, 'Moderation log')
+  await getButton(moderatorPage, 'Moderation log').click()
   const logCard = getModerationCard(moderatorPage, dilemma.text)
-  await pressButton(logCard, 'Undo')
+  await getButton(logCard, 'Undo').click()
   await expect(logCard).toContainText('Undone by @robin')
   await readerPage.reload()
   await expect(getCard(readerPage, dilemma)).toBeVisible()
@@ -58,9 +51,9 @@ test('a report ends with an offer to block', async ({ backend, openApp }) => {
   const page = await openApp(reporter, `/dilemmas/${dilemma.id}`)
   await reportOpenDilemma(page)
 
-  await pressButton(page, `Block @${author.handle}`)
+  await getButton(page, new RegExp(`^Block @${author.handle}`)).click()
 
-  await expect(page.getByText('This dilemma isn’t available')).toBeVisible()
+  await expect(page).toHaveURL('/')
   const { data: blockedUsers } = await reporter.api.listBlockedUsers()
   expect(blockedUsers.items.map(({ id }) => id)).toEqual([author.id])
 })
@@ -71,8 +64,7 @@ test('each decision leaves the next card in view, across pages', async ({ backen
   const prefix = makeUnique('Reported comment')
   const texts = Array.from({ length: 23 }, (_, index) => `${prefix} ${index + 1}.`)
   for (const text of texts) {
-    const body = { text, idempotencyKey: randomUUID() }
-    const { data: comment } = await author.api.createComment({ id: dilemma.id }, body)
+    const comment = await backend.createComment(author, dilemma, text)
     const note = 'A long note makes this card taller than the screen. '.repeat(9)
     const report = { targetKind: 'comment', targetId: comment.id, reason: 'spam', note }
     await reporter.api.createReport(null, report)
@@ -82,7 +74,7 @@ test('each decision leaves the next card in view, across pages', async ({ backen
 
   for (const text of texts) {
     await expect(page.getByText(text)).toBeInViewport()
-    await pressButton(getModerationCard(page, text), 'Dismiss')
+    await getButton(getModerationCard(page, text), 'Dismiss').click()
     await expect(page.getByText(text)).toBeHidden()
   }
 })
@@ -94,9 +86,9 @@ test('a suspension shows the Suspended screen in an open app', async ({ backend,
   await expect(userPage.getByRole('tab', { name: 'For you' })).toBeVisible()
 
   const moderatorPage = await openApp(await backend.signInTestAccount('moderator'), '/moderation')
-  await pressButton(getModerationCard(moderatorPage, user.handle), 'Suspend user')
+  await getButton(getModerationCard(moderatorPage, user.handle), 'Suspend user').click()
   await moderatorPage.getByLabel('Reason').fill('You sent scam links.')
-  await pressButton(moderatorPage, /^Suspend$/)
+  await getButton(moderatorPage, 'Suspend').click()
 
   await expect(moderatorPage.getByText('User suspended')).toBeVisible()
   await expect(userPage.getByText('You sent scam links.')).toBeVisible()
@@ -107,13 +99,13 @@ test('an emailed code resets a forgotten password', async ({ backend, openApp })
   const user = await backend.createUser()
   const page = await openApp(null, '/sign-in')
   await page.getByLabel('Email').fill(user.email)
-  await pressButton(page, 'Forgot password?')
-  await pressButton(page, 'Send code')
+  await getButton(page, 'Forgot password?').click()
+  await getButton(page, 'Send code').click()
   await expect.poll(() => findResetCode(backend, user)).toBeDefined()
 
   await page.getByLabel('6-digit code').fill(await findResetCode(backend, user))
   await page.getByLabel('New password', { exact: true }).fill('a brand new password')
-  await pressButton(page, 'Save and sign in')
+  await getButton(page, 'Save and sign in').click()
 
   await expect(page.getByRole('tab', { name: 'For you' })).toBeVisible()
   await expect(user.api.getAccount()).rejects.toThrow('401')
@@ -123,12 +115,13 @@ test('a deleted account cannot sign in again', async ({ backend, openApp }) => {
   const user = await backend.createUser()
   const page = await openApp(user, '/settings/account')
 
-  await pressButton(page, 'Delete account')
-  await pressButton(page, 'Delete my account')
-  await pressButton(page, 'Delete for good')
+  await getButton(page, 'Delete account').click()
+  await getButton(page, 'Delete my account').click()
+  await getButton(page, 'Delete for good').click()
 
   await expect(page.getByText('Your account was deleted')).toBeVisible()
-  await pressButton(page, /^Sign in$/)
-  await signIn(page, user.email, user.password)
+  await getButton(page, 'Sign in').click()
+  await fillCredentialsStep(page, user)
+  await getButton(page, 'Sign in').click()
   await expect(page.getByText('That email and password don’t match.')).toBeVisible()
 })

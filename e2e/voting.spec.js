@@ -1,3 +1,4 @@
+import { getButton } from './support/buttons'
 import { castVotes, getCard, makeUnique } from './support/dilemmas'
 import { expect, test } from './support/fixtures'
 import { setOffline } from './support/network'
@@ -10,7 +11,7 @@ test('acceptance check 3: vote and reveal', async ({ backend, openApp }) => {
   const card = getCard(await openApp(await backend.createUser()), dilemma)
   await expect(card.getByText('3 votes')).toBeVisible()
   await expect(card.getByText('%')).toHaveCount(0)
-  const option = card.getByRole('button', { name: 'Coffee', exact: true })
+  const option = getButton(card, 'Coffee')
   const pillBounds = await option.boundingBox()
 
   await option.click()

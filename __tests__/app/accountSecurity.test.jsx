@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import DeleteAccountScreen from '../../src/app/(signed-in)/settings/delete-account'
 import ChangePasswordScreen from '../../src/app/(signed-in)/settings/password'
 import { AccountSecuritySection } from '../../src/components/accounts/AccountSecuritySection'
-import { pressByRole } from '../support/interactions'
+import { pressByRole, typeInto } from '../support/interactions'
 import { apiError, network } from '../support/network'
 import { renderScreen } from '../support/render'
 
@@ -48,8 +48,8 @@ describe('AccountSecuritySection', () => {
 describe('Change password', () => {
   async function submitPasswords(currentPassword, newPassword) {
     await renderScreen(<ChangePasswordScreen />)
-    fireEvent.changeText(screen.getByLabelText('Current password'), currentPassword)
-    fireEvent.changeText(screen.getByLabelText('New password'), newPassword)
+    typeInto('Current password', currentPassword)
+    typeInto('New password', newPassword)
     await pressByRole('button', 'Save password')
   }
 

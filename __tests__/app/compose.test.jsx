@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native'
 
 import { dilemmaKeys } from '../../src/api/queryKeys/dilemmas'
-import {
-  fillDraft,
-  getPostButton,
-  getPostedBodies,
-  renderCompose,
-  typeInto,
-} from '../support/compose'
+import { fillDraft, getPostButton, getPostedBodies, renderCompose } from '../support/compose'
 import { setOnline } from '../support/device'
-import { pressByRole } from '../support/interactions'
+import { pressByRole, typeInto } from '../support/interactions'
 import { apiError, network, networkError } from '../support/network'
 import { killApp } from '../support/render'
 import { advanceTime } from '../support/time'

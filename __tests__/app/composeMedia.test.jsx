@@ -9,12 +9,11 @@ import {
   pickAssets,
   pickPhotos,
   renderCompose,
-  typeInto,
 } from '../support/compose'
 import { setOnline } from '../support/device'
 import { buildDilemma } from '../support/factories/dilemmas'
 import { buildVideoAsset } from '../support/factories/media'
-import { pressByRole } from '../support/interactions'
+import { pressByRole, typeInto } from '../support/interactions'
 import { apiError, network } from '../support/network'
 import { killApp } from '../support/render'
 import { advanceTime, flushUpdates } from '../support/time'

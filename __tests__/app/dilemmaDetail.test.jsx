@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { setOnline } from '../support/device'
 import { addResults, buildDilemma, buildVotedDilemma } from '../support/factories/dilemmas'
 import { buildAccount } from '../support/factories/users'
-import { pressByRole } from '../support/interactions'
+import { pressByRole, typeInto } from '../support/interactions'
 import { apiError, buildPage, network } from '../support/network'
 import { renderApp } from '../support/render'
 import { socket } from '../support/socket'
@@ -147,7 +147,7 @@ describe('sharing the outcome', () => {
     await renderDetail(dilemma)
     await pressByRole('button', 'Share your decision')
     await pressByRole('radio', 'Copenhagen')
-    fireEvent.changeText(screen.getByLabelText('Note (optional)'), note)
+    typeInto('Note (optional)', note)
     await pressByRole('button', 'Share decision')
   }
 
@@ -177,4 +177,14 @@ describe('sharing the outcome', () => {
     expect(screen.getByRole('alert')).toBeOnTheScreen()
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Flights booked.')
   })
+})
+
+test('the author of an unlisted dilemma is told to send its link', async () => {
+  const url = 'https://tossup.example/s/1'
+  network.on('createShareLink', { url })
+  const { services } = await renderDetail(buildOwnDilemma({ visibility: 'unlisted' }))
+
+  await pressByRole('button', /Nobody can vote until you send the link/)
+
+  expect(services.sharing.shareLink).toHaveBeenCalledWith(expect.objectContaining({ url }))
 })

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import ForgotPasswordScreen from '../../src/app/(signed-out)/forgot-password'
 import { buildAccount, buildCredentials } from '../support/factories/users'
-import { pressByRole } from '../support/interactions'
+import { pressByRole, typeInto } from '../support/interactions'
 import { apiError, network } from '../support/network'
 import { renderScreen } from '../support/render'
 
@@ -20,8 +20,8 @@ async function requestCode(response = '') {
 }
 
 async function submitCode(code) {
-  fireEvent.changeText(screen.getByLabelText('6-digit code'), code)
-  fireEvent.changeText(screen.getByLabelText('New password'), NEW_PASSWORD)
+  typeInto('6-digit code', code)
+  typeInto('New password', NEW_PASSWORD)
   await pressByRole('button', 'Save and sign in')
 }
 
@@ -55,7 +55,7 @@ test('a wrong code shows beside its field and keeps the password', async () => {
 
 test('a new code clears the old one', async () => {
   await requestCode()
-  fireEvent.changeText(screen.getByLabelText('6-digit code'), '111111')
+  typeInto('6-digit code', '111111')
 
   await pressByRole('button', 'Send a new code')
 

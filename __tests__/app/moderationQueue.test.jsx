@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 import { Image } from 'expo-image'
 
 import ModerationQueueScreen from '../../src/app/(signed-in)/moderation'
@@ -12,7 +12,7 @@ import {
   buildUndoneEntry,
 } from '../support/factories/moderation'
 import { buildAccount } from '../support/factories/users'
-import { finishAnimations, pressByRole } from '../support/interactions'
+import { finishAnimations, pressByRole, typeInto } from '../support/interactions'
 import { apiError, buildPage, network } from '../support/network'
 import { renderScreen } from '../support/render'
 
@@ -27,7 +27,7 @@ async function renderQueue(...items) {
   await finishAnimations()
 }
 
-const getDecisions = () => network.requests('applyModerationAction').map(({ body }) => body)
+const getDecisions = () => network.listBodies('applyModerationAction')
 const queryButton = (name) => screen.queryByRole('button', { name })
 
 function buildEvidence(kind) {
@@ -169,7 +169,7 @@ describe('a decision', () => {
     await pressByRole('button', 'Suspend user')
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('You posted spam or scams.')
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Fake shop')
+    typeInto('Reason', 'Fake shop')
     await pressByRole('button', 'Suspend')
 
     expect(getDecisions()).toMatchObject([{ action: 'suspend', reason: 'Fake shop' }])
@@ -180,7 +180,7 @@ describe('a decision', () => {
     await renderQueue(buildQueueItem())
     await pressByRole('button', 'Suspend user')
 
-    fireEvent.changeText(screen.getByLabelText('Reason'), '  ')
+    typeInto('Reason', '  ')
     await pressByRole('button', 'Suspend')
 
     expect(screen.getByText('Please fill this in.')).toBeOnTheScreen()

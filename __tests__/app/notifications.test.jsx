@@ -91,7 +91,7 @@ describe('inbox', () => {
     await renderApp('/notifications')
     await finishAnimations()
 
-    expect(network.requests('markNotificationsRead').map(({ body }) => body)).toEqual([
+    expect(network.listBodies('markNotificationsRead')).toEqual([
       { until: unreadNotification.updatedAt },
     ])
     expect(screen.getAllByRole('img', { name: 'New' })).toHaveLength(1)

@@ -2,46 +2,37 @@ import { act, fireEvent, screen, userEvent } from '@testing-library/react-native
 import { router } from 'expo-router'
 
 import { buildAccount, buildCredentials } from '../support/factories/users'
+import { pressByRole, typeInto } from '../support/interactions'
 import { apiError, network } from '../support/network'
 import { renderApp } from '../support/render'
 import { advanceTime, flushUpdates } from '../support/time'
 
-async function press(role, name) {
-  await userEvent.press(screen.getByRole(role, { name }))
-  await flushUpdates()
-}
-
-async function type(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text)
-  await flushUpdates()
-}
-
 async function completeAboutStep(birthDate = '1998-04-04') {
-  await press('button', /^Birth date/)
+  await pressByRole('button', /^Birth date/)
   fireEvent.changeText(screen.getByTestId('date-picker'), birthDate)
-  await press('radio', 'Prefer not to say')
-  await press('button', 'Continue')
+  await pressByRole('radio', 'Prefer not to say')
+  await pressByRole('button', 'Continue')
 }
 
 async function completeProfileStep(handle = 'Ana_B') {
-  await type('Display name', 'Ana')
-  await type('Handle', handle)
-  await press('button', 'Continue')
+  typeInto('Display name', 'Ana')
+  typeInto('Handle', handle)
+  await pressByRole('button', 'Continue')
 }
 
 async function completeAllSteps({ acceptsGuidelines = true } = {}) {
   await completeAboutStep()
   await completeProfileStep('@Ana_B')
-  await type('Email', 'ana@example.com')
-  await type('Password', 'correct horse')
-  if (acceptsGuidelines) await press('checkbox', /community guidelines/)
-  await press('button', 'Create account')
+  typeInto('Email', 'ana@example.com')
+  typeInto('Password', 'correct horse')
+  if (acceptsGuidelines) await pressByRole('checkbox', /community guidelines/)
+  await pressByRole('button', 'Create account')
 }
 
 beforeEach(async () => {
   jest.setSystemTime(new Date('2030-06-15T12:00:00Z'))
   await renderApp('/welcome', { account: null })
-  await press('button', 'Create account')
+  await pressByRole('button', 'Create account')
 })
 
 test('creates the account with one request and opens the feed', async () => {
@@ -49,7 +40,7 @@ test('creates the account with one request and opens the feed', async () => {
 
   await completeAllSteps()
 
-  expect(network.requests('createAccount').map(({ body }) => body)).toEqual([
+  expect(network.listBodies('createAccount')).toEqual([
     {
       birthDate: '1998-04-04',
       gender: 'undisclosed',
@@ -69,7 +60,7 @@ describe('age gate', () => {
 
     expect(screen.getByText('Tossup is for people aged 16 and over')).toBeOnTheScreen()
     expect(network.requests('createAccount')).toEqual([])
-    await press('button', 'Back to start')
+    await pressByRole('button', 'Back to start')
     expect(screen).toHavePathname('/welcome')
   })
 
@@ -95,15 +86,15 @@ describe('handle', () => {
   })
 
   test('is checked once typing pauses', async () => {
-    await type('Handle', 'ana')
-    await type('Handle', 'ana_b')
+    typeInto('Handle', 'ana')
+    typeInto('Handle', 'ana_b')
 
     expect(await screen.findByText('@ana_b is available.')).toBeOnTheScreen()
     expect(network.requests('getHandleAvailability')).toHaveLength(1)
   })
 
   test('blocks the step when it is taken', async () => {
-    await type('Handle', 'theo')
+    typeInto('Handle', 'theo')
 
     expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen()
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled()
@@ -119,10 +110,10 @@ describe('handle', () => {
 })
 
 test('clears the error of a missing choice once it is made', async () => {
-  await press('button', 'Continue')
+  await pressByRole('button', 'Continue')
   expect(screen.getByText('Choose one of these.')).toBeOnTheScreen()
 
-  await press('radio', 'Woman')
+  await pressByRole('radio', 'Woman')
 
   expect(screen.queryByText('Choose one of these.')).toBeNull()
 })
@@ -151,6 +142,16 @@ test('shows a taken email beside its field', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('There’s already an account with this email.')
 })
 
+test('a taken email leads to Sign-in with that email', async () => {
+  network.on('createAccount', apiError(409, 'email_taken'))
+  await completeAllSteps()
+
+  await pressByRole('button', 'Sign in with this email')
+
+  expect(screen).toHavePathname('/sign-in')
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com')
+})
+
 test('system back opens the previous step with its values', async () => {
   await completeAboutStep()
 
@@ -160,8 +161,8 @@ test('system back opens the previous step with its values', async () => {
 })
 
 test('asks before discarding the input', async () => {
-  await press('radio', 'Man')
-  await press('button', 'Back')
+  await pressByRole('radio', 'Man')
+  await pressByRole('button', 'Back')
   expect(screen).toHavePathname('/onboarding')
 
   await userEvent.press(await screen.findByRole('button', { name: 'Leave' }))

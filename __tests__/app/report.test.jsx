@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import ReportScreen from '../../src/app/(signed-in)/report'
 import { ReportSheet } from '../../src/components/reports/ReportSheet'
 import { buildAccount, buildUserSummary } from '../support/factories/users'
-import { finishAnimations, pressByRole } from '../support/interactions'
+import { finishAnimations, pressByRole, typeInto } from '../support/interactions'
 import { apiError, network } from '../support/network'
 import { killApp, renderScreen } from '../support/render'
 
@@ -18,7 +18,7 @@ async function renderReport(params = TARGET) {
 
 async function chooseReasonAndType(note) {
   await pressByRole('button', /Harassment/)
-  fireEvent.changeText(screen.getByLabelText('Note (optional)'), note)
+  typeInto('Note (optional)', note)
 }
 
 test.each([
@@ -38,7 +38,7 @@ test('sends the reason and note, and confirms', async () => {
 
   await pressByRole('button', 'Send report')
 
-  expect(network.requests('createReport').map(({ body }) => body)).toEqual([
+  expect(network.listBodies('createReport')).toEqual([
     { ...TARGET, reason: 'harassment', note: 'Keeps insulting me' },
   ])
   expect(screen.getByText('Thanks for telling us')).toBeOnTheScreen()

@@ -1,14 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
-import { pressSheetButton } from '../support/confirmation'
 import { setOnline } from '../support/device'
 import { buildAccount, buildUserSummary } from '../support/factories/users'
-import { finishAnimations, pressByRole } from '../support/interactions'
+import { finishAnimations, pressByRole, pressSheetButton, typeInto } from '../support/interactions'
 import { buildPage, network } from '../support/network'
 import { renderApp } from '../support/render'
 
 const account = buildAccount({ locale: 'en', supportEmail: 'help@example.com' })
-const getUpdates = () => network.requests('updateAccount').map(({ body }) => body)
+const getUpdates = () => network.listBodies('updateAccount')
 const renderSettings = (options) => renderApp('/settings', { account, ...options })
 
 beforeEach(() => network.on('updateAccount', ({ body }) => ({ ...account, ...body })))
@@ -69,7 +68,7 @@ describe('Edit profile', () => {
   }
 
   async function typeName(name) {
-    fireEvent.changeText(screen.getByLabelText('Display name'), name)
+    typeInto('Display name', name)
     await finishAnimations()
   }
 

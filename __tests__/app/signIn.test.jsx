@@ -1,9 +1,10 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native'
+import { screen, userEvent } from '@testing-library/react-native'
 import { Pressable } from 'react-native'
 
 import SignInScreen from '../../src/app/(signed-out)/sign-in'
 import { setOnline } from '../support/device'
 import { buildAccount, buildCredentials } from '../support/factories/users'
+import { typeInto } from '../support/interactions'
 import { apiError, network } from '../support/network'
 import { renderScreen } from '../support/render'
 import { advanceTime, flushUpdates } from '../support/time'
@@ -13,8 +14,8 @@ const CREDENTIALS = { email: 'nia@example.com', password: ' correct horse ' }
 const renderSignIn = (services) => renderScreen(<SignInScreen />, { account: null, services })
 
 async function submitForm({ email, password } = CREDENTIALS) {
-  fireEvent.changeText(screen.getByLabelText('Email'), email)
-  fireEvent.changeText(screen.getByLabelText('Password'), password)
+  typeInto('Email', email)
+  typeInto('Password', password)
   await userEvent.press(screen.getByRole('button', { name: 'Sign in' }))
   await flushUpdates()
 }
@@ -92,7 +93,7 @@ test('says that the network is needed while offline', async () => {
 
 test('passes the typed email to password recovery', async () => {
   await renderSignIn()
-  fireEvent.changeText(screen.getByLabelText('Email'), 'nia@example.com ')
+  typeInto('Email', 'nia@example.com ')
 
   await userEvent.press(screen.getByRole('button', { name: 'Forgot password?' }))
 

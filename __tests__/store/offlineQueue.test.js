@@ -26,12 +26,13 @@ async function launchApp() {
   app = (await renderAppHook(useQueue, { account })).result
 }
 
-async function run(action) {
+async function runAction(action) {
   await act(async () => action(app.current))
   await flushUpdates()
 }
 
-const enqueue = (text, laneId = 'first') => run((queue) => queue.enqueue('note', { text, laneId }))
+const enqueue = (text, laneId = 'first') =>
+  runAction((queue) => queue.enqueue('note', { text, laneId }))
 const getSentTexts = () => handler.send.mock.calls.map(([item]) => item.payload.text)
 const failOnce = (details) => handler.send.mockRejectedValueOnce(new ApiError(details))
 
@@ -165,7 +166,7 @@ describe('rejections', () => {
   test('retry sends a failed item again', async () => {
     await enqueue('a')
 
-    await run((queue) => queue.retry(queue.items[0].id))
+    await runAction((queue) => queue.retry(queue.items[0].id))
 
     expect(getSentTexts()).toEqual(['a', 'a'])
     expect(app.current.items).toEqual([])
@@ -174,7 +175,7 @@ describe('rejections', () => {
   test('discard removes a failed item', async () => {
     await enqueue('a')
 
-    await run((queue) => queue.discard(queue.items[0].id))
+    await runAction((queue) => queue.discard(queue.items[0].id))
 
     expect(app.current.items).toEqual([])
     expect(handler.onRemove).toHaveBeenCalledTimes(1)
@@ -192,7 +193,7 @@ describe('rejections', () => {
 })
 
 describe('sessions', () => {
-  const signIn = (user) => run(({ session }) => session.startSession(buildCredentials(user)))
+  const signIn = (user) => runAction(({ session }) => session.startSession(buildCredentials(user)))
 
   async function enqueueWithResponse(response) {
     network.on('getAccount', response)
@@ -223,7 +224,7 @@ describe('sessions', () => {
     await enqueueWithResponse(apiError(403, 'account_suspended'))
     expect(getSentTexts()).toEqual(['a'])
 
-    await run(({ session }) => session.clearSuspension())
+    await runAction(({ session }) => session.clearSuspension())
 
     expect(getSentTexts()).toEqual(['a', 'a'])
   })
@@ -233,7 +234,7 @@ describe('sessions', () => {
     await enqueue('a')
     await enqueue('b')
 
-    await run(({ session }) => session.endSession())
+    await runAction(({ session }) => session.endSession())
     await signIn(account)
 
     expect(getSentTexts()).toEqual(['a'])

@@ -41,7 +41,7 @@ function useTestedHooks() {
 
 const launchApp = (options) => renderAppHook(useTestedHooks, { account, ...options })
 
-async function run(action) {
+async function runAction(action) {
   await act(async () => {
     action()
   })
@@ -49,7 +49,7 @@ async function run(action) {
 }
 
 async function answerSignOut(result, buttonName = 'Sign out') {
-  await run(result.current.requestSignOut)
+  await runAction(result.current.requestSignOut)
   await userEvent.press(await screen.findByRole('button', { name: buttonName }))
   await advanceTime(1000)
   await flushUpdates()
@@ -77,7 +77,7 @@ test('starts signed out when the stored token cannot be read', async () => {
 
 test('an offline restart keeps the session, the cache and the drafts', async () => {
   const firstLaunch = await launchApp()
-  await run(() => firstLaunch.result.current.setDraft('Tea or coffee?'))
+  await runAction(() => firstLaunch.result.current.setDraft('Tea or coffee?'))
   await advanceTime(1000)
   await killApp()
   await setOnline(false)
@@ -94,20 +94,20 @@ test('an offline restart keeps the session, the cache and the drafts', async () 
 test('a draft takes an updater and can be cleared', async () => {
   const { result } = await launchApp()
 
-  await run(() => result.current.setDraft((draft) => `${draft}Tea`))
+  await runAction(() => result.current.setDraft((draft) => `${draft}Tea`))
   expect(result.current.draft).toBe('Tea')
-  await run(result.current.clearDraft)
+  await runAction(result.current.clearDraft)
   expect(result.current.draft).toBe('')
 })
 
 describe('a 401', () => {
   test('signs out, removes the cache and keeps the drafts', async () => {
     const { result, services } = await launchApp()
-    await run(() => result.current.setDraft('Tea or coffee?'))
+    await runAction(() => result.current.setDraft('Tea or coffee?'))
     await advanceTime(1000)
     network.on('getAccount', apiError(401, 'unauthenticated'))
 
-    await run(() => result.current.api.getAccount().catch(() => {}))
+    await runAction(() => result.current.api.getAccount().catch(() => {}))
 
     expect(result.current).toMatchObject({ isSignedIn: false, hasExpired: true })
     expect(await services.tokenStorage.get()).toBeNull()
@@ -118,10 +118,12 @@ describe('a 401', () => {
   test('for the token of an earlier session is ignored', async () => {
     const { result } = await launchApp()
     const earlierApi = result.current.api
-    await run(() => result.current.startSession(buildCredentials(buildAccount({ handle: 'bo' }))))
+    await runAction(() =>
+      result.current.startSession(buildCredentials(buildAccount({ handle: 'bo' }))),
+    )
     network.on('getAccount', apiError(401, 'unauthenticated'))
 
-    await run(() => earlierApi.getAccount().catch(() => {}))
+    await runAction(() => earlierApi.getAccount().catch(() => {}))
 
     expect(result.current.isSignedIn).toBe(true)
   })
@@ -192,8 +194,8 @@ describe('sign-out', () => {
 
   test('says how many items are unsent, and can be cancelled', async () => {
     const { result } = await launchApp()
-    await run(() => result.current.enqueue('note', {}))
-    await run(result.current.requestSignOut)
+    await runAction(() => result.current.enqueue('note', {}))
+    await runAction(result.current.requestSignOut)
 
     expect(await screen.findByText(/^1 vote, comment or message hasn’t been sent/)).toBeTruthy()
     await userEvent.press(screen.getByRole('button', { name: 'Cancel' }))
@@ -204,7 +206,7 @@ describe('sign-out', () => {
 
   test('erases everything of the account and keeps the settings of the device', async () => {
     const { result, services } = await launchApp()
-    await run(() => {
+    await runAction(() => {
       result.current.setDraft('private draft')
       result.current.setRecentSearch('private search')
       result.current.enqueue('note', { text: 'private note' })
@@ -225,7 +227,7 @@ describe('sign-out', () => {
     const { setDraft } = result.current
     await answerSignOut(result)
 
-    await run(() => setDraft('private draft'))
+    await runAction(() => setDraft('private draft'))
 
     expect(await readStorage()).not.toContain('private draft')
   })

@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import ComposeScreen from '../../src/app/(signed-in)/compose'
 import { buildDilemma } from './factories/dilemmas'
 import { buildMedia, buildPhotoAsset } from './factories/media'
-import { pressByRole } from './interactions'
+import { pressByRole, typeInto } from './interactions'
 import { network } from './network'
 import { renderScreen } from './render'
 
@@ -13,7 +13,7 @@ export const getUploadedName = ({ body }) => body.get('file')
 /** Answers an upload with the id `id-<file name>`. */
 export const acceptUpload = (request) => buildMedia({ id: `id-${getUploadedName(request)}` })
 
-export const getPostedBodies = () => network.requests('createDilemma').map(({ body }) => body)
+export const getPostedBodies = () => network.listBodies('createDilemma')
 
 export const getPostButton = () => screen.getByRole('button', { name: 'Post' })
 
@@ -22,8 +22,6 @@ export function renderCompose(options) {
   if (!network.hasHandler('uploadMedia')) network.on('uploadMedia', acceptUpload)
   return renderScreen(<ComposeScreen />, options)
 }
-
-export const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)
 
 export function fillDraft({ text = 'Tea or coffee?', labels = ['Tea', 'Coffee'] } = {}) {
   typeInto('Your dilemma', text)

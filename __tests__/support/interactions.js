@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native'
+import { fireEvent, screen, userEvent } from '@testing-library/react-native'
 
 import { advanceTime, flushUpdates } from './time'
 
@@ -16,3 +16,11 @@ export async function pressByRole(role, name) {
   await userEvent.press(screen.getByRole(role, { name }))
   await finishAnimations()
 }
+
+/** Presses the button of the open sheet, whose `name` a button on the screen below also has. */
+export async function pressSheetButton(name) {
+  await userEvent.press(screen.getAllByRole('button', { name }).at(-1))
+  await finishAnimations()
+}
+
+export const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text)

@@ -35,6 +35,8 @@ export const network = {
   hasHandler: (operationId) => handlers.has(operationId),
   /** @returns {{ params: object, body: unknown, headers: object }[]} */
   requests: (operationId) => recordedRequests.filter((entry) => entry.operationId === operationId),
+
+  listBodies: (operationId) => network.requests(operationId).map(({ body }) => body),
   reset() {
     handlers.clear()
     recordedRequests = []

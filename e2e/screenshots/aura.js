@@ -1,4 +1,4 @@
-import { createUserWith49Aura, postComment } from '../support/aura'
+import { createUserWith49Aura } from '../support/aura'
 import { castVotes, recordOutcome } from '../support/dilemmas'
 import { ALL_STATES, defineScreenshots, setUpNewUser } from '../support/screenshots'
 
@@ -23,10 +23,18 @@ async function setUpEveryNotification(backend) {
   const options = ['Lisbon', 'Copenhagen']
   const trip = await backend.createDilemma(friend, { text: 'A long weekend. Where to?', options })
   await backend.castVote(user, trip)
-  const comment = await postComment(user, trip, 'Lisbon. Take the tram and eat everything.')
+  const comment = await backend.createComment(
+    user,
+    trip,
+    'Lisbon. Take the tram and eat everything.',
+  )
   await followers[0].api.likeComment({ id: comment.id })
   await friend.api.likeComment({ id: comment.id })
-  await postComment(stranger, trip, `@${user.handle} which neighbourhood would you stay in?`)
+  await backend.createComment(
+    stranger,
+    trip,
+    `@${user.handle} which neighbourhood would you stay in?`,
+  )
   await recordOutcome(friend, trip)
   await castVotes(backend, dilemma, [2, 1])
   return { user, path: '/notifications' }

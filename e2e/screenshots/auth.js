@@ -1,8 +1,8 @@
+import { getButton } from '../support/buttons'
 import { fillCredentialsStep, fillProfileStep, submitAboutStep } from '../support/onboarding'
 import { defineScreenshots } from '../support/screenshots'
 
 const setUp = async () => ({ user: null })
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click()
 
 async function openProfileStep(page, handle) {
   await submitAboutStep(page)
@@ -12,7 +12,7 @@ async function openProfileStep(page, handle) {
 
 async function openCredentialsStep(page) {
   await openProfileStep(page, 'ana_beltran')
-  await clickButton(page, 'Continue')
+  await getButton(page, 'Continue').click()
   await fillCredentialsStep(page, { email: 'ana@example.com', password: 'correct horse' })
 }
 
@@ -36,7 +36,7 @@ defineScreenshots('sign-in-refused', {
   states: ['default'],
   async interact(page) {
     await fillCredentialsStep(page, { email: 'ana@example.com', password: 'wrong password' })
-    await clickButton(page, 'Sign in')
+    await getButton(page, 'Sign in').click()
     await page.getByText(/don’t match/).waitFor()
   },
 })
@@ -46,7 +46,7 @@ defineScreenshots('onboarding-about-errors', {
   path: '/onboarding',
   setUp,
   states: ['default'],
-  interact: (page) => clickButton(page, 'Continue'),
+  interact: (page) => getButton(page, 'Continue').click(),
 })
 defineScreenshots('onboarding-underage', {
   path: '/onboarding',
@@ -76,6 +76,6 @@ defineScreenshots('onboarding-guidelines-error', {
   states: ['default'],
   async interact(page) {
     await openCredentialsStep(page)
-    await clickButton(page, 'Create account')
+    await getButton(page, 'Create account').click()
   },
 })

@@ -57,8 +57,8 @@ defineScreenshots('comments-queued', {
     const { user, id, path } = await setUpNewDilemma(backend)
     const postComment = async (text, parentId) =>
       (await user.api.createComment({ id }, { text, parentId, idempotencyKey: randomUUID() })).data
-    const parent = await postComment('Never mind')
-    await postComment('It’s decaf, if that helps', parent.id)
+    const parent = await backend.createComment('Never mind')
+    await backend.createComment('It’s decaf, if that helps', parent.id)
     await user.api.deleteComment({ id: parent.id })
     return { user, path }
   },

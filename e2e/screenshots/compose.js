@@ -1,4 +1,5 @@
-import { attachFiles, fillDraft, getButton, TEN_PHOTO_NAMES } from '../support/compose'
+import { getButton } from '../support/buttons'
+import { attachFiles, fillDraft, TEN_PHOTO_NAMES } from '../support/compose'
 import { createMediaFiles } from '../support/mediaFiles'
 import { defineScreenshots } from '../support/screenshots'
 

@@ -80,6 +80,11 @@ export function createBackend(url) {
       return (await voter.api.post(`/dilemmas/${dilemma.id}/vote`, { optionId })).data
     },
 
+    async createComment(author, dilemma, text) {
+      const body = { text, idempotencyKey: randomUUID() }
+      return (await author.api.createComment({ id: dilemma.id }, body)).data
+    },
+
     followUser: (follower, followee) => follower.api.put(`/users/${followee.handle}/follow`),
 
     /** @param {{ name: string, buffer: Buffer }} file */

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import { io } from 'socket.io-client'
 
+import { getButton } from './buttons'
+
 /** Sends each of `drafts` (a text, or fields of `message:send`) in order. Returns the messages. */
 export async function sendMessages(backend, sender, conversation, drafts) {
   const socket = io(backend.url, {
@@ -45,7 +47,7 @@ export const getBubble = (page, text) =>
 
 export async function sendText(page, text) {
   await page.getByRole('textbox', { name: 'Message…' }).fill(text)
-  await page.getByRole('button', { name: 'Send', exact: true }).click()
+  await getButton(page, 'Send').click()
 }
 
 export async function openMessageMenu(page, text) {

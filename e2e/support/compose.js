@@ -1,3 +1,4 @@
+import { getButton } from './buttons'
 import { chooseFiles } from './mediaFiles'
 
 export const TEN_PHOTO_NAMES = [
@@ -12,8 +13,6 @@ export const TEN_PHOTO_NAMES = [
   'sofa-coral',
   'sneakers-red',
 ]
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true })
 
 export const getOptionInput = (page, position) =>
   page.getByRole('textbox', { name: `Option ${position}` })

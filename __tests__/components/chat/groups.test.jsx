@@ -12,7 +12,7 @@ import {
   mara,
 } from '../../support/factories/chat'
 import { buildUserSummary } from '../../support/factories/users'
-import { finishAnimations, pressByRole } from '../../support/interactions'
+import { finishAnimations, pressByRole, typeInto } from '../../support/interactions'
 import { apiError, buildPage, network } from '../../support/network'
 import { socket } from '../../support/socket'
 
@@ -25,10 +25,10 @@ beforeEach(() => {
   )
 })
 
-const select = (name) => pressByRole('checkbox', new RegExp(`^${name}`))
+const selectContact = (name) => pressByRole('checkbox', new RegExp(`^${name}`))
 
 async function submitName(name, buttonLabel) {
-  fireEvent.changeText(screen.getByLabelText('Group name'), name)
+  typeInto('Group name', name)
   await pressByRole('button', buttonLabel)
 }
 
@@ -38,7 +38,7 @@ describe('New chat', () => {
   test('opens a direct chat with one person', async () => {
     await renderWithChatEffects(<NewChatScreen />)
 
-    await select('Mara')
+    await selectContact('Mara')
     await pressByRole('button', 'Start chat')
 
     expect(network.requests('createConversation')[0].body).toEqual({ memberIds: [mara.id] })
@@ -47,8 +47,8 @@ describe('New chat', () => {
 
   test('creates a group once it has a name', async () => {
     await renderWithChatEffects(<NewChatScreen />)
-    await select('Mara')
-    await select('June')
+    await selectContact('Mara')
+    await selectContact('June')
     await pressByRole('button', 'Name your group')
 
     await submitName(' ', 'Create group')
@@ -63,7 +63,7 @@ describe('New chat', () => {
 
   test('keeps the selection during a search', async () => {
     await renderWithChatEffects(<NewChatScreen />)
-    await select('Mara')
+    await selectContact('Mara')
 
     fireEvent.changeText(screen.getByRole('searchbox'), 'zed')
     await finishAnimations()
@@ -117,8 +117,8 @@ describe('Add people', () => {
   test('adds those who are not members yet', async () => {
     await renderPicker(buildGroup())
 
-    await select('Mara')
-    await select('Omar')
+    await selectContact('Mara')
+    await selectContact('Omar')
     await pressByRole('button', 'Add 1 person')
 
     expect(network.requests('addMembers')[0].body).toEqual({ memberIds: [omar.id] })
@@ -127,7 +127,7 @@ describe('Add people', () => {
   test('names the limit of a full group', async () => {
     await renderPicker(buildGroup({ memberCount: 32 }))
 
-    await select('Omar')
+    await selectContact('Omar')
 
     expect(screen.getByText('A group can have up to 32 members.')).toBeOnTheScreen()
   })

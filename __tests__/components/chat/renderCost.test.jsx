@@ -7,29 +7,15 @@ import { getInput, renderChat, scrollToRow } from '../../support/chat'
 import { buildMessage, buildMessages, mara, viewer } from '../../support/factories/chat'
 import { finishAnimations } from '../../support/interactions'
 import { network } from '../../support/network'
+import { clearRenderedTexts, listRenderedTexts } from '../../support/profiledText'
 import { socket } from '../../support/socket'
 import { advanceTime } from '../../support/time'
 
-const mockOnRender = jest.fn()
-
-// Every piece of text reports its commits to React's profiler, under its content as the id.
-jest.mock('../../../src/components/ui/Text', () => {
-  const { Profiler } = require('react')
-  const { Text } = jest.requireActual('../../../src/components/ui/Text')
-  return {
-    Text: (props) => (
-      <Profiler id={String(props.children)} onRender={mockOnRender}>
-        <Text {...props} />
-      </Profiler>
-    ),
-  }
-})
-
-const listRenderedTexts = () => [...new Set(mockOnRender.mock.calls.map(([id]) => id))]
+jest.mock('../../../src/components/ui/Text', () => require('../../support/profiledText'))
 
 test('typing re-renders only the input', async () => {
   await renderChat(buildMessages(5))
-  mockOnRender.mockClear()
+  clearRenderedTexts()
 
   fireEvent.changeText(getInput(), 'Hello')
   await finishAnimations()
@@ -40,7 +26,7 @@ test('typing re-renders only the input', async () => {
 
 test('a reaction re-renders one message', async () => {
   await renderChat(buildMessages(5))
-  mockOnRender.mockClear()
+  clearRenderedTexts()
 
   const reactions = [{ userId: mara.id, emoji: '👍' }]
   await socket.receive('reaction:changed', buildMessage(3, { version: 6, reactions }))

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native'
 
 import RequestsScreen from '../../../src/app/(signed-in)/requests'
 import { renderChat, renderWithChatEffects } from '../../support/chat'
-import { pressSheetButton } from '../../support/confirmation'
 import {
   buildConversation,
   buildGroup,
@@ -11,7 +10,7 @@ import {
   june,
 } from '../../support/factories/chat'
 import { buildDilemma } from '../../support/factories/dilemmas'
-import { pressByRole } from '../../support/interactions'
+import { pressByRole, pressSheetButton } from '../../support/interactions'
 import { buildPage, network } from '../../support/network'
 
 const request = buildConversation({ state: 'request' })

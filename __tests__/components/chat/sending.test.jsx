@@ -7,7 +7,6 @@ import {
   sendText,
   serveMessages,
 } from '../../support/chat'
-import { pressSheetButton } from '../../support/confirmation'
 import { setOnline } from '../../support/device'
 import {
   buildConversation,
@@ -18,7 +17,7 @@ import {
   viewer,
 } from '../../support/factories/chat'
 import { buildDilemma } from '../../support/factories/dilemmas'
-import { finishAnimations, pressByRole } from '../../support/interactions'
+import { finishAnimations, pressByRole, pressSheetButton } from '../../support/interactions'
 import { apiError, buildPage, network } from '../../support/network'
 import { killApp, renderApp } from '../../support/render'
 import { socket } from '../../support/socket'

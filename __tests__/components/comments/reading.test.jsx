@@ -4,8 +4,9 @@ import { setStringAsync } from 'expo-clipboard'
 import { account, buildDilemmaThread, dilemma, renderComments } from '../../support/comments'
 import { buildComment } from '../../support/factories/social'
 import { buildUserSummary } from '../../support/factories/users'
-import { pressByRole } from '../../support/interactions'
+import { finishAnimations, pressByRole } from '../../support/interactions'
 import { apiError, buildPage, network } from '../../support/network'
+import { socket } from '../../support/socket'
 
 jest.mock('expo-clipboard')
 
@@ -157,4 +158,18 @@ test('blocking a commenter removes their thread before any list reloads', async 
 
   expect(screen.queryByText('rude')).toBeNull()
   expect(screen.getByText('May is perfect there')).toBeOnTheScreen()
+})
+
+test.each([
+  ['this dilemma is added to the list', dilemma.id, 1],
+  ['another dilemma is ignored', 'other-dilemma', 0],
+])('a notified comment on %s', async (_description, dilemmaId, expectedCount) => {
+  const comment = buildDilemmaThread({ text: 'Go for it' })
+  network.on('getComment', { thread: comment, comment })
+  await renderComments([])
+
+  await socket.receive('notification:new', { kind: 'comment', dilemmaId, commentId: comment.id })
+  await finishAnimations()
+
+  expect(screen.queryAllByText('Go for it')).toHaveLength(expectedCount)
 })

@@ -8,10 +8,9 @@ import {
   renderComments,
   typeComment,
 } from '../../support/comments'
-import { pressSheetButton } from '../../support/confirmation'
 import { setOnline } from '../../support/device'
 import { buildUserSummary } from '../../support/factories/users'
-import { finishAnimations, pressByRole } from '../../support/interactions'
+import { finishAnimations, pressByRole, pressSheetButton } from '../../support/interactions'
 import { apiError, buildPage, network } from '../../support/network'
 import { killApp } from '../../support/render'
 
@@ -19,7 +18,7 @@ jest.mock('expo-clipboard')
 
 const theo = buildUserSummary({ handle: 'theo', displayName: 'Theo' })
 const getSendButton = () => screen.getByRole('button', { name: 'Send comment' })
-const getSentBodies = () => network.requests('createComment').map(({ body }) => body)
+const getSentBodies = () => network.listBodies('createComment')
 
 async function sendComment(text) {
   await typeComment(text)

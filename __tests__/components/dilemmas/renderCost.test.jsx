@@ -7,25 +7,11 @@ import { Feed } from '../../../src/components/dilemmas/Feed'
 import { addResults, buildDilemma, buildVotedDilemma } from '../../support/factories/dilemmas'
 import { finishAnimations, pressByRole } from '../../support/interactions'
 import { buildPage, network } from '../../support/network'
+import { clearRenderedTexts, listRenderedTexts } from '../../support/profiledText'
 import { renderScreen } from '../../support/render'
 import { advanceTime, flushUpdates } from '../../support/time'
 
-const mockOnRender = jest.fn()
-
-// Every piece of text reports its commits to React's profiler, under its content as the id.
-jest.mock('../../../src/components/ui/Text', () => {
-  const { Profiler } = require('react')
-  const { Text } = jest.requireActual('../../../src/components/ui/Text')
-  return {
-    Text: (props) => (
-      <Profiler id={String(props.children)} onRender={mockOnRender}>
-        <Text {...props} />
-      </Profiler>
-    ),
-  }
-})
-
-const listRenderedTexts = () => [...new Set(mockOnRender.mock.calls.map(([id]) => id))]
+jest.mock('../../../src/components/ui/Text', () => require('../../support/profiledText'))
 
 const buildNumberedDilemma = (index) =>
   buildDilemma({ text: `Question ${index}`, labels: [`Yes ${index}`, `No ${index}`] })
@@ -34,7 +20,7 @@ async function renderFeed(dilemmas) {
   network.on('getFeed', buildPage(dilemmas))
   await renderScreen(<Feed tab="following" onTabChange={jest.fn()} />)
   await finishAnimations()
-  mockOnRender.mockClear()
+  clearRenderedTexts()
 }
 
 async function scrollTo(y) {

@@ -10,19 +10,19 @@ import { flushUpdates } from '../../support/time'
 
 const PHOTOS = Array.from({ length: 4 }, () => buildMedia())
 
-const press = (name) => userEvent.press(screen.getByRole('button', { name }))
+const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }))
 const getImageUris = () => screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source.uri)
 const getViewedLabel = () => screen.queryByRole('img', { name: /^Photo/ })?.props['aria-label']
 
 async function openViewer(position) {
   await renderScreen(<PhotoPager photos={PHOTOS} />)
-  await press(`Open photo ${position} of 4`)
+  await pressButton(`Open photo ${position} of 4`)
 }
 
 const fireGesture = (testId, event, startEvent = event) =>
   fireGestureHandler(getByGestureTestId(testId), [startEvent, startEvent, event, event])
 
-async function drag(translationX, translationY) {
+async function dragPhoto(translationX, translationY) {
   fireGesture('viewer-pan', { translationX, translationY, velocityX: 0, velocityY: 0 })
   await flushUpdates()
 }
@@ -55,7 +55,7 @@ test('the viewer opens on the tapped photo at full size', async () => {
 test('the viewer has buttons that page up to the last photo', async () => {
   await openViewer(3)
 
-  await press('Next photo')
+  await pressButton('Next photo')
 
   expect(getViewedLabel()).toBe('Photo 4 of 4')
   expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled()
@@ -70,7 +70,7 @@ test.each([
 ])('%s', async (_description, translationX, translationY, expectedLabel) => {
   await openViewer(2)
 
-  await drag(translationX, translationY)
+  await dragPhoto(translationX, translationY)
 
   expect(getViewedLabel()).toBe(expectedLabel)
 })
@@ -79,7 +79,7 @@ test('after a pinch, a swipe moves the photo instead of dismissing it', async ()
   await openViewer(2)
 
   fireGesture('viewer-pinch', { scale: 2 }, { scale: 1 })
-  await drag(0, 300)
+  await dragPhoto(0, 300)
 
   expect(getViewedLabel()).toBe('Photo 2 of 4')
 })

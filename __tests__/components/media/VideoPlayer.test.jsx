@@ -12,12 +12,12 @@ import { advanceTime } from '../../support/time'
 const buildVideo = () => buildMedia({ kind: 'video', durationSec: 40 })
 const getPlayer = () =>
   screen.getByTestId('video-view', { includeHiddenElements: true }).props.player
-const emit = (eventName, payload) => act(() => getPlayer().emit(eventName, payload))
-const press = (name) => userEvent.press(screen.getAllByRole('button', { name })[0])
+const emitPlayerEvent = (eventName, payload) => act(() => getPlayer().emit(eventName, payload))
+const pressButton = (name) => userEvent.press(screen.getAllByRole('button', { name })[0])
 
 async function renderPlaying(video = buildVideo()) {
   await renderScreen(<VideoPlayer video={video} />)
-  await press('Play video')
+  await pressButton('Play video')
 }
 
 test('creates no native player before the first play', async () => {
@@ -36,8 +36,8 @@ test('plays, mutes and pauses', async () => {
     muted: false,
   })
 
-  await press('Mute')
-  await press('Pause video')
+  await pressButton('Mute')
+  await pressButton('Pause video')
 
   expect(getPlayer()).toMatchObject({ playing: false, muted: true })
 })
@@ -57,7 +57,7 @@ test('sends the headers of a confidential video and keeps its poster off the dis
 test('shows the elapsed time', async () => {
   await renderPlaying()
 
-  emit('timeUpdate', { currentTime: 12.4 })
+  emitPlayerEvent('timeUpdate', { currentTime: 12.4 })
 
   expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '0:12 of 0:40' })
 })
@@ -87,9 +87,9 @@ test('a screen reader seeks in tenths', async () => {
 test('restarts from the beginning after the end', async () => {
   await renderPlaying()
   getPlayer().currentTime = 40
-  emit('playToEnd')
+  emitPlayerEvent('playToEnd')
 
-  await press('Play video')
+  await pressButton('Play video')
 
   expect(getPlayer()).toMatchObject({ currentTime: 0, playing: true })
 })
@@ -103,8 +103,8 @@ test('starting a second video releases the first', async () => {
     </>,
   )
 
-  await press('Play video')
-  await press('Play video')
+  await pressButton('Play video')
+  await pressButton('Play video')
 
   expect(getPlayer()).toMatchObject({ uri: `${SERVER_URL}${second.url}`, playing: true })
 })
@@ -133,7 +133,7 @@ test('keeps playing through the stall that follows a seek', async () => {
   fireEvent(slider, 'slidingComplete', 30)
 
   getPlayer().playing = false
-  emit('playingChange', { isPlaying: false })
+  emitPlayerEvent('playingChange', { isPlaying: false })
 
   expect(screen.getByRole('button', { name: 'Pause video' })).toBeOnTheScreen()
 })
@@ -143,7 +143,7 @@ test('shows Play after the system pauses it', async () => {
   await advanceTime(1000)
 
   getPlayer().pause()
-  emit('playingChange', { isPlaying: false })
+  emitPlayerEvent('playingChange', { isPlaying: false })
 
   expect(screen.getByRole('button', { name: 'Play video' })).toBeOnTheScreen()
 })
@@ -152,9 +152,9 @@ test('a playback error is shown and Play loads the video again', async () => {
   await renderPlaying()
   const failedPlayer = getPlayer()
 
-  emit('statusChange', { status: 'error' })
+  emitPlayerEvent('statusChange', { status: 'error' })
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t play this video/)
 
-  await press('Play video')
+  await pressButton('Play video')
   expect(getPlayer()).not.toBe(failedPlayer)
 })

@@ -10,7 +10,7 @@ import { renderScreen } from '../../support/render'
 
 const REGISTRATION = { token: 'device-token', platform: 'ios' }
 
-const listRegistrations = () => network.requests('registerPushToken').map(({ body }) => body)
+const listRegistrations = () => network.listBodies('registerPushToken')
 
 async function renderWithPush(element, { status, answer = 'granted', token = REGISTRATION }) {
   const push = {

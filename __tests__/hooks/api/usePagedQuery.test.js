@@ -16,7 +16,7 @@ let list
 const getItemIds = () => list.current.items.map(({ id }) => id)
 const getCursors = () => request.mock.calls.map(([, cursor]) => cursor)
 
-async function call(...methods) {
+async function callMethods(...methods) {
   for (const method of methods) {
     await act(() => list.current[method]())
     await flushUpdates()
@@ -29,7 +29,7 @@ beforeEach(async () => {
 })
 
 test('follows nextCursor to the end and repeats no item', async () => {
-  await call('loadMore', 'loadMore')
+  await callMethods('loadMore', 'loadMore')
 
   expect(getCursors()).toEqual([undefined, 'cursor'])
   expect(getItemIds()).toEqual(['a', 'b', 'c'])
@@ -49,7 +49,7 @@ test('loads the next page when it is requested during a refetch', async () => {
 })
 
 test('refresh fetches the first page only', async () => {
-  await call('loadMore', 'refresh')
+  await callMethods('loadMore', 'refresh')
 
   expect(getCursors()).toEqual([undefined, 'cursor', undefined])
   expect(getItemIds()).toEqual(['a', 'b'])
@@ -58,17 +58,17 @@ test('refresh fetches the first page only', async () => {
 test('a failed refresh keeps the items and says why', async () => {
   request.mockRejectedValue(new ApiError({ code: 'timeout' }))
 
-  await call('refresh')
+  await callMethods('refresh')
 
   expect(getItemIds()).toEqual(['a', 'b'])
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen()
 })
 
 test('refresh keeps every page while offline', async () => {
-  await call('loadMore')
+  await callMethods('loadMore')
   await setOnline(false)
 
-  await call('refresh')
+  await callMethods('refresh')
 
   expect(getItemIds()).toEqual(['a', 'b', 'c'])
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen()

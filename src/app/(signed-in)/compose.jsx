@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -22,8 +23,11 @@ import { isDraftValid } from '../../lib/compose/submission'
 
 export default function ComposeScreen() {
   const { t } = useTranslation('compose')
+  const { tag } = useLocalSearchParams()
   const goBack = useGoBack()
-  const { draft, editDraft, discardDraft, uploader, post, isPosting, postError } = useCompose()
+  const { draft, editDraft, discardDraft, uploader, post, isPosting, postError } = useCompose({
+    initialTag: tag,
+  })
   const [isPreparingMedia, setIsPreparingMedia] = useState(false)
   const isBlank = isDraftBlank(draft)
 

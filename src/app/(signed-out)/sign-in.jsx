@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router'
+import { useLocalSearchParams, useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
@@ -15,8 +15,9 @@ import { useServices } from '../../hooks/useServices'
 export default function SignInScreen() {
   const { t } = useTranslation('auth')
   const router = useRouter()
+  const params = useLocalSearchParams()
   const { SignInExtras } = useServices()
-  const { form, control, submit, isSubmitting, errorMessage } = useSignInForm()
+  const { form, control, submit, isSubmitting, errorMessage } = useSignInForm(params.email)
 
   function submitCredentials({ email, password }) {
     form.reset({ email, password })
@@ -52,7 +53,7 @@ export default function SignInScreen() {
         <Button
           variant="tonal"
           label={t('welcome.createAccount')}
-          onPress={() => router.replace('/onboarding')}
+          onPress={() => router.dismissTo('/onboarding')}
         />
         {SignInExtras && <SignInExtras onSelect={submitCredentials} />}
       </AuthForm>

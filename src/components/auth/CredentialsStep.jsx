@@ -1,3 +1,5 @@
+import { useRouter } from 'expo-router'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
 import { getFieldLimits } from '../../lib/validation'
@@ -15,6 +17,10 @@ export function CredentialsStep({
   onboarding: { form, completeStep, isSubmitting, errorMessage },
 }) {
   const { t } = useTranslation('auth')
+  const router = useRouter()
+  const { errors } = useFormState({ control: form.control, name: 'email' })
+  const openSignIn = () =>
+    router.push({ pathname: '/sign-in', params: { email: form.getValues('email').trim() } })
 
   return (
     <AuthForm
@@ -32,6 +38,14 @@ export function CredentialsStep({
       }
     >
       <EmailField control={form.control} onSubmitEditing={() => form.setFocus('password')} />
+      {errors.email?.type === 'email_taken' && (
+        <Button
+          variant="tonal"
+          size="small"
+          label={t('onboarding.signInInstead')}
+          onPress={openSignIn}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="password"

@@ -24,7 +24,7 @@ export function ChatHeader({ conversation }) {
   const goBack = useGoBack()
   const { accountId } = useSession()
   const openProfile = useOpenProfile()
-  const createSafetyActions = useSafetyActions({ onBlocked: goBack })
+  const createSafetyActions = useSafetyActions({ leavesOnBlock: true })
   const { createLeaveAction } = useLeaveConversation(goBack)
   const [isRenaming, setIsRenaming] = useState(false)
   const peer = getPeer(conversation, accountId)

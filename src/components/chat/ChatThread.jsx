@@ -39,7 +39,7 @@ export function ChatThread({ conversation }) {
   const messageWindow = useMessageWindow(conversation)
   const { query, window = EMPTY_WINDOW } = messageWindow
   const queuedItems = useQueuedItems('message', conversation.id)
-  const messageActions = useMessageActions()
+  const messageActions = useMessageActions({ isDirectChat: !isGroup(conversation) })
   const { jumpTarget, jumpToMessage } = useQuoteJump(messageWindow)
   // Fixed when the chat opens, so that the marker stays while the messages are being read.
   const [firstUnreadSequence] = useState(

@@ -29,20 +29,21 @@ const getRowType = ({ type }) => type
  * @param {import('../../api/generated/types').DilemmaCard} props.dilemma
  * @param {import('react').ReactNode} props.header
  * @param {string} [props.focusedCommentId] - Shown first, highlighted and scrolled to.
+ * @param {boolean} [props.startsAtComments] - Scrolls to the first comments once they load.
  */
-export function CommentThread({ dilemma, header, focusedCommentId }) {
+export function CommentThread({ dilemma, header, ...listProps }) {
   if (dilemma.state === 'hidden') return <ScrollContainer>{header}</ScrollContainer>
   return (
     <CommentList
       dilemmaId={dilemma.id}
       askerId={dilemma.author.id}
       header={header}
-      focusedCommentId={focusedCommentId}
+      {...listProps}
     />
   )
 }
 
-function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
+function CommentList({ dilemmaId, askerId, header, focusedCommentId, startsAtComments }) {
   const { t } = useTranslation('comments')
   const listRef = useRef(null)
   const composerRef = useRef(null)
@@ -52,7 +53,12 @@ function CommentList({ dilemmaId, askerId, header, focusedCommentId }) {
     focusedCommentId,
   )
   const items = useMemo(() => (rows.length > 0 ? [TITLE_ROW, ...rows] : rows), [rows])
-  useScrollToRow(listRef, items, sentItemId ?? (isFocusedCommentLoaded ? focusedCommentId : null))
+  const focusedRowId = isFocusedCommentLoaded ? focusedCommentId : null
+  useScrollToRow(
+    listRef,
+    items,
+    sentItemId ?? focusedRowId ?? (startsAtComments ? TITLE_ROW.id : null),
+  )
 
   const startReply = useCallback((comment) => composerRef.current.startReply(comment), [])
   const renderRow = useCallback(

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native'
 import { spacing } from '../../constants/theme'
 import { useDilemmaStatus } from '../../hooks/dilemmas/useDilemmaStatus'
 import { useEndVoting } from '../../hooks/dilemmas/useEndVoting'
+import { useShareDilemma } from '../../hooks/sharing/useShareDilemma'
 import { PushInvitation } from '../notifications/PushInvitation'
 import { Button } from '../ui/Button'
 import { Card } from '../ui/Card'
@@ -14,7 +15,7 @@ import { Text } from '../ui/Text'
 import { OutcomeSheet } from './OutcomeSheet'
 
 /**
- * What only the author sees under their dilemma: Insights, ending early, and sharing the outcome.
+ * What only the author sees under their dilemma: inviting, Insights, ending early and the outcome.
  *
  * @param {object} props
  * @param {import('../../api/generated/types').DilemmaCard} props.dilemma
@@ -23,6 +24,7 @@ export function AuthorTools({ dilemma }) {
   const { t } = useTranslation('dilemmas')
   const router = useRouter()
   const { isAuthor, isOpen, isHidden } = useDilemmaStatus(dilemma)
+  const shareDilemma = useShareDilemma()
   const endVoting = useEndVoting()
   const [isOutcomeSheetVisible, setIsOutcomeSheetVisible] = useState(false)
   if (!isAuthor || isHidden) return null
@@ -43,6 +45,14 @@ export function AuthorTools({ dilemma }) {
         </Card>
       )}
       <Card padded={false}>
+        {isOpen && (
+          <ListRow
+            icon="share-outline"
+            title={t('actions.invite')}
+            subtitle={t(`actions.inviteHint.${dilemma.visibility}`)}
+            onPress={() => shareDilemma(dilemma)}
+          />
+        )}
         <ListRow
           icon="stats-chart-outline"
           title={t('actions.insights')}

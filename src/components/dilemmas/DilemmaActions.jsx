@@ -20,9 +20,10 @@ const ICON_PROPS = { size: 22, color: 'textSecondary' }
  * @param {object} props
  * @param {import('../../api/generated/types').DilemmaCard} props.dilemma
  * @param {boolean} props.isVotePending
- * @param {() => void} [props.onOpen] - Absent on the dilemma's own screen, whose header has the menu.
+ * @param {() => void} [props.onOpenComments] - Absent on the dilemma's own screen, whose header has
+ *   the menu.
  */
-export function DilemmaActions({ dilemma, isVotePending, onOpen }) {
+export function DilemmaActions({ dilemma, isVotePending, onOpenComments }) {
   const { t } = useTranslation('dilemmas')
   const router = useRouter()
   const toggleSaved = useSaveDilemma()
@@ -42,10 +43,10 @@ export function DilemmaActions({ dilemma, isVotePending, onOpen }) {
       {dilemma.state !== 'hidden' && (
         <>
           <Pressable
-            role={onOpen ? 'button' : 'img'}
-            feedback={onOpen ? 'opacity' : 'none'}
+            role={onOpenComments ? 'button' : 'img'}
+            feedback={onOpenComments ? 'opacity' : 'none'}
             aria-label={t('card.comments', { count: dilemma.commentCount })}
-            onPress={onOpen}
+            onPress={onOpenComments}
             style={styles.comments}
           >
             <Icon name="chatbubble-outline" {...ICON_PROPS} />
@@ -68,7 +69,7 @@ export function DilemmaActions({ dilemma, isVotePending, onOpen }) {
           />
         </>
       )}
-      {onOpen && (
+      {onOpenComments && (
         <IconButton
           {...ICON_PROPS}
           icon="ellipsis-horizontal"

@@ -37,7 +37,9 @@ export const DilemmaCard = memo(function DilemmaCard({ dilemma, shareId, variant
   const isChat = variant === 'chat'
   const isVotePending = Boolean(pendingOptionId)
   const canVote = isOpen && !isAuthor && !dilemma.viewerOptionId && !isVotePending
-  const handleOpen = variant === 'detail' ? undefined : () => openDilemma(dilemma, shareId)
+  const createOpenHandler = (section) =>
+    variant === 'detail' ? undefined : () => openDilemma(dilemma, { shareId, section })
+  const handleOpen = createOpenHandler()
 
   const chosenOption = dilemma.options.find(({ id }) => id === dilemma.outcome?.optionId)
   const outcomeBand = chosenOption && {
@@ -93,7 +95,11 @@ export const DilemmaCard = memo(function DilemmaCard({ dilemma, shareId, variant
       {!isChat && (
         <>
           <ResultSummary key={dilemma.id} dilemma={dilemma} />
-          <DilemmaActions dilemma={dilemma} isVotePending={isVotePending} onOpen={handleOpen} />
+          <DilemmaActions
+            dilemma={dilemma}
+            isVotePending={isVotePending}
+            onOpenComments={createOpenHandler('comments')}
+          />
         </>
       )}
       {isOverdue && <FinalResultsLoader dilemmaId={dilemma.id} />}

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next'
 
 import { useDilemmaMenu } from '../../hooks/dilemmas/useDilemmaMenu'
 import { useShareDilemma } from '../../hooks/sharing/useShareDilemma'
-import { useGoBack } from '../../hooks/useGoBack'
 import { IconButton } from '../ui/IconButton'
 
 /**
@@ -14,7 +13,7 @@ import { IconButton } from '../ui/IconButton'
 export function DilemmaHeaderActions({ dilemma }) {
   const { t } = useTranslation('dilemmas')
   const shareDilemma = useShareDilemma()
-  const openMenu = useDilemmaMenu(dilemma, { onRemoved: useGoBack() })
+  const openMenu = useDilemmaMenu(dilemma, { isDetailScreen: true })
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { useRefetchAfterModeration } from '../../hooks/moderation/useModerationActions'
 import { useAccount } from '../../hooks/session/useAccount'
 import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 import { EmptyState } from '../ui/EmptyState'
@@ -16,6 +17,7 @@ export function ModeratorGate({ children }) {
   const { t } = useTranslation('moderation')
   const accountQuery = useAccount()
   const { browseFeedAction } = useEmptyStateActions()
+  useRefetchAfterModeration()
 
   return (
     <QueryState query={accountQuery} skeleton={<ModerationSkeleton />}>

@@ -13,10 +13,11 @@ import { ReportForm } from './ReportForm'
  * @param {{ targetKind: string, targetId: string }} props.target
  * @param {string} [props.handle] - The author's handle.
  * @param {() => void} props.onHidden
+ * @param {() => void} [props.onBlocked]
  */
-export function ReportSheet({ target, handle, onHidden }) {
+export function ReportSheet({ target, handle, onHidden, onBlocked }) {
   const { t } = useTranslation('reports')
-  const { blockUser } = useBlockUser()
+  const { blockUser } = useBlockUser({ onBlocked })
   const [isVisible, setIsVisible] = useState(true)
   const [isSent, setIsSent] = useState(false)
   const isBlockChosenRef = useRef(false)

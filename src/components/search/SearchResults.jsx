@@ -9,8 +9,8 @@ import { ListRow } from '../ui/ListRow'
 import { PagedList } from '../ui/PagedList'
 import { RowSkeleton } from '../ui/RowSkeleton'
 import { FollowableUserRow } from '../users/FollowableUserRow'
-import { TagCard } from './ChipCard'
 import { SearchStart } from './SearchStart'
+import { TagCard } from './TagCard'
 import { TaggedDilemmaList } from './TaggedDilemmaList'
 
 const MAX_TAG_COUNT = 6

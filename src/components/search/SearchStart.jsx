@@ -10,7 +10,8 @@ import { EmptyState } from '../ui/EmptyState'
 import { ErrorState } from '../ui/ErrorState'
 import { ScrollContainer } from '../ui/ScrollContainer'
 import { SuggestedUsers } from '../users/SuggestedUsers'
-import { ChipCard, TagCard, TagCardSkeleton } from './ChipCard'
+import { ChipCard } from './ChipCard'
+import { TagCard, TagCardSkeleton } from './TagCard'
 
 /** What Search shows before anything is typed. */
 export function SearchStart() {

@@ -1,7 +1,7 @@
+import { useRouter } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { useTaggedDilemmas } from '../../hooks/search/useSearchQueries'
-import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
 import { DilemmaList } from '../dilemmas/DilemmaList'
 
 /**
@@ -10,7 +10,7 @@ import { DilemmaList } from '../dilemmas/DilemmaList'
  */
 export function TaggedDilemmaList({ tag, ...listProps }) {
   const { t } = useTranslation('search')
-  const { postDilemmaAction } = useEmptyStateActions()
+  const router = useRouter()
   const query = useTaggedDilemmas(tag)
 
   return (
@@ -21,7 +21,10 @@ export function TaggedDilemmaList({ tag, ...listProps }) {
         icon: 'pricetag-outline',
         title: t('noDilemmas.title', { tag }),
         message: t('noDilemmas.message'),
-        action: postDilemmaAction,
+        action: {
+          label: t('common:postDilemma'),
+          onPress: () => router.push({ pathname: '/compose', params: { tag } }),
+        },
       }}
       {...listProps}
     />

@@ -1,11 +1,11 @@
 import { useApiForm } from '../forms/useApiForm'
 import { useSession } from '../session/useSession'
 
-export function useSignInForm() {
+export function useSignInForm(initialEmail = '') {
   const { startSession } = useSession()
   return useApiForm({
     schemaName: 'SignInRequest',
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: initialEmail, password: '' },
     request: (api, values) => api.signIn(null, values),
     onSuccess: startSession,
   })

@@ -11,10 +11,14 @@ import { useSession } from '../session/useSession'
 import { useSocket } from '../socket/useSocket'
 import { useServices } from '../useServices'
 
-/** Returns the commands on a message. The result is stable, so that rows can be memoised. */
-export function useMessageActions() {
+/**
+ * Returns the commands on a message. The result is stable, so that rows can be memoised.
+ *
+ * @param {{ isDirectChat?: boolean }} [options] - Blocking a reported sender closes a direct chat.
+ */
+export function useMessageActions({ isDirectChat = false } = {}) {
   const { t } = useTranslation('chat')
-  const openReport = useOpenReport()
+  const openReport = useOpenReport({ leavesOnBlock: isDirectChat })
   const socket = useSocket()
   const queryClient = useQueryClient()
   const { haptics } = useServices()

@@ -7,6 +7,7 @@ import { buildCommentRows } from '../../lib/commentRows'
 import { useApiQuery } from '../api/useApiQuery'
 import { usePagedQuery } from '../api/usePagedQuery'
 import { useQueuedItems } from '../offlineQueue/useQueuedItems'
+import { useIncomingComments } from './useIncomingComments'
 
 const NO_EXTRAS = { comments: [], repliesCursors: {} }
 const SCREEN_LIFETIME = { gcTime: 0, meta: { persist: false } }
@@ -39,6 +40,8 @@ export function useComments(dilemmaId, focusedCommentId) {
       return { data: [data.thread, data.comment] }
     },
   })
+  useIncomingComments(dilemmaId)
+
   const isFocusedCommentNotFound = focusedQuery.error?.status === 404
   const focusedComments = isFocusedCommentNotFound ? undefined : focusedQuery.data
 

@@ -1,19 +1,27 @@
 import { useRouter } from 'expo-router'
-import { useCallback } from 'react'
+import { useCallback, useEffect } from 'react'
 import { Keyboard } from 'react-native'
 
-import { EMPTY_DRAFT } from '../../lib/compose/draft'
+import { EMPTY_DRAFT, isDraftBlank } from '../../lib/compose/draft'
+import { commitTagInput } from '../../lib/compose/tags'
 import { useDraft } from '../useDraft'
 import { useServices } from '../useServices'
 import { useDraftUploader } from './useDraftUploader'
 import { usePostDilemma } from './usePostDilemma'
 
 /** The persistent draft of the Compose screen, with its uploads and its submission. */
-export function useCompose() {
+export function useCompose({ initialTag }) {
   const router = useRouter()
   const { haptics, localFiles } = useServices()
   const [storedDraft, setDraft, clearDraft] = useDraft('compose', EMPTY_DRAFT)
   const uploader = useDraftUploader(storedDraft.media, setDraft)
+
+  useEffect(() => {
+    if (initialTag)
+      setDraft((draft) =>
+        isDraftBlank(draft) ? commitTagInput({ ...draft, tagInput: initialTag }) : draft,
+      )
+  }, [initialTag, setDraft])
 
   function discardDraft({ media }) {
     clearDraft()

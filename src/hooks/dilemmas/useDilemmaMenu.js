@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { showActionMenu } from '../../components/ui/SheetHost'
 import { useSafetyActions } from '../reports/useSafetyActions'
 import { useShareDilemma } from '../sharing/useShareDilemma'
+import { useGoBack } from '../useGoBack'
 import { useDeleteDilemma } from './useDeleteDilemma'
 import { useDilemmaStatus } from './useDilemmaStatus'
 import { useEndVoting } from './useEndVoting'
@@ -12,16 +13,17 @@ import { useEndVoting } from './useEndVoting'
  * Returns a function that opens the menu of the actions that the viewer can take on `dilemma`.
  *
  * @param {import('../../api/generated/types').DilemmaCard} dilemma
- * @param {{ onRemoved?: () => void }} [options] - `onRemoved` runs after a deletion or a block.
+ * @param {{ isDetailScreen?: boolean }} [options] - A deletion or a block closes the detail screen.
  */
-export function useDilemmaMenu(dilemma, { onRemoved } = {}) {
+export function useDilemmaMenu(dilemma, { isDetailScreen = false } = {}) {
   const { t } = useTranslation('dilemmas')
   const router = useRouter()
   const { isAuthor, isOpen, isHidden } = useDilemmaStatus(dilemma)
   const shareDilemma = useShareDilemma()
   const endVoting = useEndVoting()
-  const deleteDilemma = useDeleteDilemma(onRemoved)
-  const createSafetyActions = useSafetyActions({ onBlocked: onRemoved })
+  const goBack = useGoBack()
+  const deleteDilemma = useDeleteDilemma(isDetailScreen ? goBack : undefined)
+  const createSafetyActions = useSafetyActions({ leavesOnBlock: isDetailScreen })
 
   return function openMenu() {
     const reportTarget = {

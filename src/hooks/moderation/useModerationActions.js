@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query'
+import { useEffect } from 'react'
 
 import { updateCachedEntity } from '../../api/entityCache'
 import { moderationKeys } from '../../api/queryKeys/moderation'
@@ -10,7 +11,7 @@ import { useApiMutation } from '../api/useApiMutation'
 /** The `resolution` of an item that another moderator decided first. It cannot be undone here. */
 const RESOLVED_ELSEWHERE = { action: null }
 
-/** An action can change what any screen shows. Each one refetches when it is next opened. */
+/** An action can change what any screen shows. Each refetches when it is next shown. */
 function invalidateAffectedQueries(queryClient) {
   queryClient.invalidateQueries({
     predicate: ({ queryKey }) => queryKey[0] !== 'moderation',
@@ -71,4 +72,15 @@ export function useUndoAction(entry) {
       invalidateAffectedQueries(queryClient)
     },
   })
+}
+
+/** Refetches, on leaving moderation, the mounted screens that its actions have invalidated. */
+export function useRefetchAfterModeration() {
+  const queryClient = useQueryClient()
+  useEffect(
+    () => () => {
+      queryClient.refetchQueries({ type: 'active', predicate: ({ state }) => state.isInvalidated })
+    },
+    [queryClient],
+  )
 }

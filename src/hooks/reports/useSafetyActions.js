@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next'
 
+import { useGoBack } from '../useGoBack'
 import { useBlockUser } from '../users/useBlockUser'
 import { useOpenReport } from './useOpenReport'
 
@@ -7,12 +8,13 @@ import { useOpenReport } from './useOpenReport'
  * Returns `createSafetyActions({ targetKind, targetId, handle })`, which builds the Report and
  * Block entries of a menu. `handle` is the target's author.
  *
- * @param {{ onBlocked?: () => void }} [options]
+ * @param {{ leavesOnBlock?: boolean }} [options] - `leavesOnBlock` closes the screen after a block.
  */
-export function useSafetyActions(options) {
+export function useSafetyActions({ leavesOnBlock = false } = {}) {
   const { t } = useTranslation('reports')
-  const openReport = useOpenReport()
-  const { requestBlock } = useBlockUser(options)
+  const openReport = useOpenReport({ leavesOnBlock })
+  const goBack = useGoBack()
+  const { requestBlock } = useBlockUser({ onBlocked: leavesOnBlock ? goBack : undefined })
 
   return function createSafetyActions(target) {
     const { targetKind, handle } = target

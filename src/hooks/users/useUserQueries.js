@@ -26,6 +26,7 @@ export function useFollows(handle, direction) {
       direction === 'followers'
         ? api.listFollowers({ handle, cursor })
         : api.listFollowing({ handle, cursor }),
+    staleTime: 0,
   })
 }
 

@@ -14,7 +14,7 @@ import { useEmptyStateActions } from '../../../../hooks/useEmptyStateActions'
 
 export default function DilemmaScreen() {
   const { t } = useTranslation('dilemmas')
-  const { id, shareId, commentId } = useLocalSearchParams()
+  const { id, shareId, commentId, section } = useLocalSearchParams()
   const query = useDilemma(id)
   const { browseFeedAction } = useEmptyStateActions()
   const dilemma = query.error?.status === 404 ? undefined : query.data
@@ -27,7 +27,14 @@ export default function DilemmaScreen() {
         <AuthorTools dilemma={dilemma} />
       </>
     )
-    return <CommentThread dilemma={dilemma} header={header} focusedCommentId={commentId} />
+    return (
+      <CommentThread
+        dilemma={dilemma}
+        header={header}
+        focusedCommentId={commentId}
+        startsAtComments={section === 'comments'}
+      />
+    )
   }
 
   return (

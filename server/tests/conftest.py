@@ -17,6 +17,7 @@ from sqlmodel import SQLModel
 from dev.application import create_dev_app, create_dev_settings
 from dev.databases import create_throwaway_database
 from tests.support.api_user import PASSWORD, ApiUser
+from tests.support.dilemmas import create_dilemma
 from tests.support.sockets import RecordingSocket, wait_until
 from tossup.auth.passwords import hash_password
 from tossup.auth.sessions import create_session
@@ -107,6 +108,37 @@ def create_user(app, runtime, password_hash):
         return ApiUser(app, user=user, token=session.token)
 
     return create
+
+
+@pytest.fixture
+async def user(create_user):
+    return await create_user()
+
+
+@pytest.fixture
+async def ana(create_user):
+    return await create_user("ana")
+
+
+@pytest.fixture
+async def ben(create_user):
+    return await create_user("ben")
+
+
+@pytest.fixture
+async def author(create_user):
+    return await create_user("author")
+
+
+@pytest.fixture
+async def viewer(create_user):
+    return await create_user("viewer")
+
+
+@pytest.fixture
+async def dilemma(author):
+    """Open for 24 hours, with two options."""
+    return await create_dilemma(author)
 
 
 @pytest.fixture

@@ -14,7 +14,7 @@ from dev.seed.seeder import Seeder
 from tossup.dilemmas.cards import IS_OPEN
 from tossup.dilemmas.closing import close_due_dilemmas, set_outcome
 from tossup.dilemmas.creation import create_dilemma
-from tossup.dilemmas.removal import delete_dilemma, hide_dilemma
+from tossup.dilemmas.removal import delete_dilemma, set_dilemma_hidden
 from tossup.dilemmas.saves import save_dilemma
 from tossup.dilemmas.schemas import DilemmaCard, DilemmaCreate, OptionCreate, OutcomeUpdate
 from tossup.dilemmas.vote_storage import Ballot, store_votes
@@ -98,7 +98,7 @@ async def _seed_dilemma(seeder: Seeder, seed: SeedDilemma) -> None:
         await delete_dilemma(seeder.create_context(), **arguments)
     elif seed.removal == "hidden":
         async with seeder.create_context().begin() as transaction:
-            await hide_dilemma(transaction, card.id)
+            await set_dilemma_hidden(transaction, card.id, is_hidden=True)
 
 
 async def _post_dilemma(seeder: Seeder, seed: SeedDilemma) -> DilemmaCard:

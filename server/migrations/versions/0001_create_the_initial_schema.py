@@ -52,7 +52,6 @@ def upgrade() -> None:
         sa.Column("week_aura", sa.Integer(), nullable=False),
         sa.Column("week_start", sa.Date(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
     op.create_index(
         "ix_users_search_handle",
@@ -97,6 +96,13 @@ def upgrade() -> None:
             "id",
         ],
         unique=False,
+    )
+    op.create_index(
+        "uq_users_email",
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("email IS NOT NULL"),
     )
     op.create_index("uq_users_handle", "users", [sa.literal_column("lower(handle)")], unique=True)
     op.create_table(
@@ -991,6 +997,9 @@ def downgrade() -> None:
     )
     op.drop_table("aura_events")
     op.drop_index("uq_users_handle", table_name="users")
+    op.drop_index(
+        "uq_users_email", table_name="users", postgresql_where=sa.text("email IS NOT NULL")
+    )
     op.drop_index("ix_users_search_second_name", table_name="users")
     op.drop_index("ix_users_search_name", table_name="users")
     op.drop_index("ix_users_search_last_name", table_name="users")

@@ -8,6 +8,7 @@ from tests.support.chat import create_direct_chat, send_message
 from tests.support.dilemmas import cast_vote, close_dilemma, create_dilemma, create_share_link
 from tests.support.media import upload_photo
 from tests.support.moderation import report_target
+from tests.support.notifications import register_push_token
 from tests.support.social import block_user, follow_user, like_comment, post_comment
 
 
@@ -26,7 +27,7 @@ async def activity(client, create_user, connect_socket):
     user = await create_user("zebra_handle", display_name="Zebra Name", bio="Zebra bio")
     friend = await create_user("friend")
     await user.call("PATCH", "/account", json={"avatarMediaId": (await upload_photo(user))["id"]})
-    await user.call("PUT", "/notifications/push-token", json={"token": "zebra", "platform": "ios"})
+    await register_push_token(user, "zebra")
     await upload_photo(user)
     await request_reset(client, user.email)
     await block_user(user, await create_user("blocked"))
@@ -44,7 +45,7 @@ async def activity(client, create_user, connect_socket):
     await socket.request("reaction:set", {"messageId": reply["id"], "emoji": "👍"})
 
     await post_own_dilemma(user, friend)
-    friend_dilemma = await take_part_in_dilemma(user, friend)
+    friend_dilemma = await interact_with_dilemma(user, friend)
     return Activity(user, friend, friend_dilemma, conversation)
 
 
@@ -63,7 +64,7 @@ async def post_own_dilemma(user, friend):
     await user.call("PUT", f"/dilemmas/{dilemma['id']}/outcome", json=outcome)
 
 
-async def take_part_in_dilemma(user, friend):
+async def interact_with_dilemma(user, friend):
     dilemma = await create_dilemma(friend)
     await cast_vote(user, dilemma)
     await create_share_link(user, dilemma)

@@ -1,11 +1,8 @@
 import pytest
 
+from tests.support.accounts import update_account
 from tests.support.api_user import assert_error
 from tests.support.media import upload_photo
-
-
-async def update_account(user, **fields):
-    return await user.call("PATCH", "/account", json=fields)
 
 
 async def test_update_changes_only_the_given_fields(create_user):

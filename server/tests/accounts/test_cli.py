@@ -41,7 +41,7 @@ async def test_revoke_removes_the_role(create_user, run_cli):
 
 async def test_list_prints_only_moderators(create_user, run_cli):
     await create_user("ana", role=Role.MODERATOR)
-    await create_user("bob")
+    await create_user("ben")
 
     assert await run_cli("list-moderators") == "@ana <ana@example.com>\n"
 

@@ -1,12 +1,13 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select, text, update
+from sqlalchemy import select, text, update
 from sqlmodel import SQLModel
 
-from tests.support.accounts import sign_in, sign_up
+from tests.support.accounts import request_sign_in, request_sign_up
 from tests.support.api_user import assert_error
 from tests.support.chat import list_messages
+from tests.support.database import sum_ledger
 from tests.support.dilemmas import build_dilemma_body, create_dilemma, get_dilemma
 from tests.support.media import list_media_files
 from tests.support.moderation import create_moderator, moderate_target, report_target
@@ -23,7 +24,6 @@ from tossup.core.errors import UnauthenticatedError
 from tossup.dilemmas import creation
 from tossup.dilemmas.schemas import DilemmaCreate
 from tossup.models.accounts import PendingErasure
-from tossup.models.aura import AuraEvent
 from tossup.models.users import User
 
 
@@ -93,10 +93,9 @@ async def test_follows_and_likes_are_undone_once(activity, context, clock, run_m
     friend = activity.friend
     profile = await friend.call("GET", "/users/friend")
     [comment] = await list_comments(friend, activity.friend_dilemma)
-    ledger_sum = select(func.sum(AuraEvent.points)).where(AuraEvent.user_id == friend.uuid)
     assert (profile["followerCount"], profile["followingCount"]) == (0, 0)
     assert comment["replies"][0]["likeCount"] == 0
-    assert profile["aura"] == (await context.execute(ledger_sum)).scalar() == 1
+    assert profile["aura"] == await sum_ledger(context, friend) == 1
 
 
 async def test_deletion_revokes_every_session_and_closes_sockets(
@@ -108,14 +107,14 @@ async def test_deletion_revokes_every_session_and_closes_sockets(
     assert (await user.delete("/account")).status_code == 204
 
     assert_error(await user.get("/account"), 401, "unauthenticated")
-    assert_error(await sign_in(client, user.email), 401, "invalid_credentials")
+    assert_error(await request_sign_in(client, user.email), 401, "invalid_credentials")
     assert await wait_until(lambda: not socket.connected)
 
 
 async def test_email_and_handle_become_available(client, create_user):
     await (await create_user("ana")).call("DELETE", "/account")
 
-    assert (await sign_up(client, email="ana@example.com", handle="ana")).status_code == 201
+    assert (await request_sign_up(client, email="ana@example.com", handle="ana")).status_code == 201
 
 
 async def test_minute_job_completes_an_interrupted_erasure(

@@ -4,7 +4,13 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
-from tests.support.accounts import NEW_PASSWORD, confirm_reset, extract_code, request_reset, sign_in
+from tests.support.accounts import (
+    NEW_PASSWORD,
+    extract_code,
+    request_reset,
+    request_reset_confirmation,
+    request_sign_in,
+)
 from tests.support.api_user import PASSWORD
 from tests.support.chat import create_direct_chat, send_message
 
@@ -36,11 +42,11 @@ async def test_log_holds_no_token_password_code_or_message(
     user = await create_user()
     conversation = await create_direct_chat(user, await create_user())
     await send_message(await connect_socket(user), conversation, MESSAGE_TEXT)
-    await sign_in(client, user.email)
-    await sign_in(client, "not an email", PASSWORD)
+    await request_sign_in(client, user.email)
+    await request_sign_in(client, "not an email", PASSWORD)
     await request_reset(client, user.email)
     code = extract_code(runtime.services.mail_gateway.emails[0].text)
-    await confirm_reset(client, user.email, code)
+    await request_reset_confirmation(client, user.email, code)
 
     secrets = [user.token, PASSWORD, NEW_PASSWORD, code, MESSAGE_TEXT]
     assert [secret for secret in secrets if secret in get_server_log()] == []

@@ -2,10 +2,10 @@ import asyncio
 from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import func, select
 
-from tests.support.accounts import get_account, sign_in, sign_up
+from tests.support.accounts import request_account, request_sign_in, request_sign_up
 from tests.support.api_user import assert_error
+from tests.support.database import count_rows
 from tossup.models.users import User
 
 
@@ -14,14 +14,10 @@ def set_date(clock, iso_date):
     clock.advance(noon - clock.get_time())
 
 
-async def count_users(context):
-    return (await context.execute(select(func.count()).select_from(User))).scalar()
-
-
 async def test_sign_up_returns_a_token_for_the_new_account(client):
-    response = await sign_up(client, birthDate="2000-04-04", locale="es")
+    response = await request_sign_up(client, birthDate="2000-04-04", locale="es")
 
-    account = (await get_account(client, response)).json()
+    account = (await request_account(client, response)).json()
     assert response.status_code == 201
     assert (account["handle"], account["birthDate"], account["locale"]) == (
         "ana",
@@ -32,18 +28,18 @@ async def test_sign_up_returns_a_token_for_the_new_account(client):
 
 
 async def test_sign_up_cannot_choose_the_role(client):
-    response = await sign_up(client, role="moderator")
+    response = await request_sign_up(client, role="moderator")
 
-    assert (await get_account(client, response)).json()["role"] == "user"
+    assert (await request_account(client, response)).json()["role"] == "user"
 
 
 async def test_user_aged_15_is_refused_and_nothing_is_stored(client, context, clock):
     set_date(clock, "2030-06-15")
 
-    response = await sign_up(client, birthDate="2015-06-15")
+    response = await request_sign_up(client, birthDate="2015-06-15")
 
     assert_error(response, 403, "underage")
-    assert await count_users(context) == 0
+    assert await count_rows(context, User) == 0
 
 
 @pytest.mark.parametrize(
@@ -60,7 +56,7 @@ async def test_age_gate_opens_on_the_16th_birthday(
 ):
     set_date(clock, today)
 
-    assert (await sign_up(client, birthDate=birth_date)).status_code == expected_status
+    assert (await request_sign_up(client, birthDate=birth_date)).status_code == expected_status
 
 
 @pytest.mark.parametrize(
@@ -84,7 +80,7 @@ async def test_age_gate_opens_on_the_16th_birthday(
     ],
 )
 async def test_invalid_field_returns_422_that_names_it(client, field, value):
-    response = await sign_up(client, **{field: value})
+    response = await request_sign_up(client, **{field: value})
 
     assert_error(response, 422, "validation_failed")
     assert list(response.json()["fields"]) == [field]
@@ -92,42 +88,43 @@ async def test_invalid_field_returns_422_that_names_it(client, field, value):
 
 @pytest.mark.parametrize("display_name", ["🙂" * 50, "<script>alert(1)</script>", "हिन्दी"])
 async def test_display_name_is_stored_as_typed(client, display_name):
-    response = await sign_up(client, displayName=display_name)
+    response = await request_sign_up(client, displayName=display_name)
 
-    assert (await get_account(client, response)).json()["displayName"] == display_name
+    assert (await request_account(client, response)).json()["displayName"] == display_name
 
 
 async def test_handle_loses_its_at_sign_and_keeps_its_case(client):
-    response = await sign_up(client, handle=" @Ana_B ")
+    response = await request_sign_up(client, handle=" @Ana_B ")
 
-    assert (await get_account(client, response)).json()["handle"] == "Ana_B"
+    assert (await request_account(client, response)).json()["handle"] == "Ana_B"
 
 
 async def test_password_matches_in_either_unicode_form(client):
-    await sign_up(client, password="contrase\u00f1a")
+    await request_sign_up(client, password="contrase\u00f1a")
 
-    assert (await sign_in(client, "ana@example.com", "contrasen\u0303a")).status_code == 200
+    assert (await request_sign_in(client, "ana@example.com", "contrasen\u0303a")).status_code == 200
 
 
 async def test_handle_is_unique_in_any_letter_case(client, create_user):
     await create_user("Ana_B")
 
-    assert_error(await sign_up(client, handle="ANA_b"), 409, "handle_taken")
+    assert_error(await request_sign_up(client, handle="ANA_b"), 409, "handle_taken")
 
 
 async def test_email_is_unique_in_any_letter_case(client, create_user):
     await create_user("bo", email="ana@example.com")
 
-    assert_error(await sign_up(client, email=" Ana@Example.com "), 409, "email_taken")
+    assert_error(await request_sign_up(client, email=" Ana@Example.com "), 409, "email_taken")
 
 
 async def test_concurrent_sign_ups_with_one_handle_create_one_user(client, context):
     responses = await asyncio.gather(
-        sign_up(client, email="first@example.com"), sign_up(client, email="second@example.com")
+        request_sign_up(client, email="first@example.com"),
+        request_sign_up(client, email="second@example.com"),
     )
 
     assert sorted(response.status_code for response in responses) == [201, 409]
-    assert await count_users(context) == 1
+    assert await count_rows(context, User) == 1
 
 
 @pytest.mark.parametrize(("handle", "is_available"), [("@ANA_b", False), ("anaxb", True)])
@@ -141,10 +138,10 @@ async def test_handle_availability_ignores_letter_case(client, create_user, hand
 
 async def test_sign_up_limit_ignores_a_forged_forwarding_header(client, runtime, monkeypatch):
     monkeypatch.setattr(runtime.settings, "signups_per_hour", 1)
-    await sign_up(client)
+    await request_sign_up(client)
     client.headers["X-Forwarded-For"] = "203.0.113.7"
 
-    response = await sign_up(client, email="bo@example.com", handle="bo_b")
+    response = await request_sign_up(client, email="bo@example.com", handle="bo_b")
 
     assert_error(response, 429, "rate_limited")
     assert response.json()["limit"] == "sign_ups"

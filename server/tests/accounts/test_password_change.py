@@ -1,6 +1,6 @@
 import asyncio
 
-from tests.support.accounts import NEW_PASSWORD, get_account, sign_in
+from tests.support.accounts import NEW_PASSWORD, request_account, request_sign_in
 from tests.support.api_user import PASSWORD, assert_error
 
 
@@ -14,18 +14,18 @@ async def test_only_the_new_password_signs_in(client, create_user):
 
     assert (await change_password(user)).status_code == 204
 
-    assert (await sign_in(client, user.email, NEW_PASSWORD)).status_code == 200
-    assert (await sign_in(client, user.email, PASSWORD)).status_code == 401
+    assert (await request_sign_in(client, user.email, NEW_PASSWORD)).status_code == 200
+    assert (await request_sign_in(client, user.email, PASSWORD)).status_code == 401
 
 
 async def test_change_revokes_only_the_other_sessions(client, create_user):
     user = await create_user()
-    other_session = await sign_in(client, user.email)
+    other_session = await request_sign_in(client, user.email)
 
     await change_password(user)
 
     assert (await user.get("/account")).status_code == 200
-    assert_error(await get_account(client, other_session), 401, "unauthenticated")
+    assert_error(await request_account(client, other_session), 401, "unauthenticated")
 
 
 async def test_change_sends_a_notice(create_user, runtime):
@@ -64,11 +64,11 @@ async def test_eleventh_attempt_returns_429(create_user):
 
 async def test_sign_out_of_other_devices_keeps_this_session_and_other_users(client, create_user):
     user, other_user = await create_user(), await create_user()
-    other_session = await sign_in(client, user.email)
+    other_session = await request_sign_in(client, user.email)
     assert await user.call("GET", "/account/other-sessions") == {"count": 1}
 
     await user.call("DELETE", "/account/other-sessions")
 
     assert await user.call("GET", "/account/other-sessions") == {"count": 0}
-    assert_error(await get_account(client, other_session), 401, "unauthenticated")
+    assert_error(await request_account(client, other_session), 401, "unauthenticated")
     assert (await other_user.get("/account")).status_code == 200

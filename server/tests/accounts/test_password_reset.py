@@ -7,11 +7,11 @@ from sqlalchemy import select
 
 from tests.support.accounts import (
     NEW_PASSWORD,
-    confirm_reset,
     extract_code,
-    get_account,
+    request_account,
     request_reset,
-    sign_in,
+    request_reset_confirmation,
+    request_sign_in,
 )
 from tests.support.api_user import PASSWORD, assert_error
 from tests.support.sockets import wait_until
@@ -23,11 +23,6 @@ from tossup.models.accounts import PasswordReset
 @pytest.fixture
 def emails(runtime):
     return runtime.services.mail_gateway.emails
-
-
-@pytest.fixture
-async def user(create_user):
-    return await create_user()
 
 
 @pytest.fixture
@@ -46,17 +41,17 @@ def assert_invalid_code(response):
 
 
 async def test_code_replaces_the_password_and_signs_in(client, user, code):
-    response = await confirm_reset(client, user.email, code)
+    response = await request_reset_confirmation(client, user.email, code)
 
-    assert (await get_account(client, response)).json()["id"] == user.id
-    assert (await sign_in(client, user.email, NEW_PASSWORD)).status_code == 200
-    assert (await sign_in(client, user.email, PASSWORD)).status_code == 401
+    assert (await request_account(client, response)).json()["id"] == user.id
+    assert (await request_sign_in(client, user.email, NEW_PASSWORD)).status_code == 200
+    assert (await request_sign_in(client, user.email, PASSWORD)).status_code == 401
 
 
 async def test_reset_revokes_sessions_and_closes_their_sockets(client, user, code, connect_socket):
     socket = await connect_socket(user)
 
-    await confirm_reset(client, user.email, code)
+    await request_reset_confirmation(client, user.email, code)
 
     assert_error(await user.get("/account"), 401, "unauthenticated")
     assert await wait_until(lambda: not socket.connected)
@@ -73,15 +68,17 @@ async def test_request_for_unknown_email_gets_the_same_response_and_no_mail(clie
 
 
 async def test_wrong_code_and_unknown_email_get_the_same_response(client, user, code):
-    wrong_code = await confirm_reset(client, user.email, build_wrong_code(code))
-    unknown_email = await confirm_reset(client, "unknown@example.com", code)
+    wrong_code = await request_reset_confirmation(client, user.email, build_wrong_code(code))
+    unknown_email = await request_reset_confirmation(client, "unknown@example.com", code)
 
     assert_invalid_code(wrong_code)
     assert unknown_email.json() == wrong_code.json()
 
 
 async def test_code_works_once_under_concurrent_use(client, user, code):
-    responses = await asyncio.gather(*(confirm_reset(client, user.email, code) for _ in range(2)))
+    responses = await asyncio.gather(
+        *(request_reset_confirmation(client, user.email, code) for _ in range(2))
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 422]
 
@@ -89,24 +86,28 @@ async def test_code_works_once_under_concurrent_use(client, user, code):
 async def test_code_does_not_reset_another_account(client, create_user, code):
     other_user = await create_user()
 
-    assert_invalid_code(await confirm_reset(client, other_user.email, code))
+    assert_invalid_code(await request_reset_confirmation(client, other_user.email, code))
 
 
 @pytest.mark.parametrize(("minutes", "expected_status"), [(14, 200), (15, 422)])
 async def test_code_expires_after_15_minutes(client, user, code, clock, minutes, expected_status):
     clock.advance(timedelta(minutes=minutes))
 
-    assert (await confirm_reset(client, user.email, code)).status_code == expected_status
+    assert (
+        await request_reset_confirmation(client, user.email, code)
+    ).status_code == expected_status
 
 
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 422)])
 async def test_code_allows_five_attempts(client, user, code, failure_count, expected_status):
     wrong_code = build_wrong_code(code)
     await asyncio.gather(
-        *(confirm_reset(client, user.email, wrong_code) for _ in range(failure_count))
+        *(request_reset_confirmation(client, user.email, wrong_code) for _ in range(failure_count))
     )
 
-    assert (await confirm_reset(client, user.email, code)).status_code == expected_status
+    assert (
+        await request_reset_confirmation(client, user.email, code)
+    ).status_code == expected_status
 
 
 async def test_new_code_voids_the_old_one(client, user, emails, monkeypatch):
@@ -115,22 +116,22 @@ async def test_new_code_voids_the_old_one(client, user, emails, monkeypatch):
     await request_reset(client, user.email)
     await request_reset(client, user.email)
 
-    assert_invalid_code(await confirm_reset(client, user.email, "111111"))
-    assert (await confirm_reset(client, user.email, "000042")).status_code == 200
+    assert_invalid_code(await request_reset_confirmation(client, user.email, "111111"))
+    assert (await request_reset_confirmation(client, user.email, "000042")).status_code == 200
 
 
 async def test_password_change_voids_the_code(client, user, code):
     body = {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}
     await user.call("PUT", "/account/password", json=body)
 
-    assert_invalid_code(await confirm_reset(client, user.email, code))
+    assert_invalid_code(await request_reset_confirmation(client, user.email, code))
 
 
 async def test_short_password_leaves_the_code_valid(client, user, code):
-    response = await confirm_reset(client, user.email, code, "short")
+    response = await request_reset_confirmation(client, user.email, code, "short")
 
     assert list(response.json()["fields"]) == ["newPassword"]
-    assert (await confirm_reset(client, user.email, code)).status_code == 200
+    assert (await request_reset_confirmation(client, user.email, code)).status_code == 200
 
 
 @pytest.mark.parametrize("email", ["user_1@example.com", "unknown@example.com"])

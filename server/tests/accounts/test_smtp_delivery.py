@@ -8,7 +8,7 @@ from dataclasses import replace
 import pytest
 from aiosmtpd.smtp import SMTP
 
-from tests.support.accounts import confirm_reset, extract_code, request_reset
+from tests.support.accounts import extract_code, request_reset, request_reset_confirmation
 from tossup.core.mail import SmtpMailGateway
 from tossup.models.users import Locale
 
@@ -59,7 +59,7 @@ async def test_reset_works_with_the_delivered_code_in_the_users_language(
 
     await request_reset(client, user.email)
     [(recipients, message)] = smtp_handler.messages
-    response = await confirm_reset(client, user.email, extract_code(get_text(message)))
+    response = await request_reset_confirmation(client, user.email, extract_code(get_text(message)))
 
     assert response.status_code == 200
     assert recipients == [user.email]

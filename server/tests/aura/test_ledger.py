@@ -5,16 +5,13 @@ from collections import Counter
 from dataclasses import dataclass, field
 
 import pytest
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from tests.support import social
-from tests.support.dilemmas import (
-    cast_vote,
-    create_dilemma,
-    create_share_link,
-    list_notifications,
-    request_vote,
-)
+from tests.support.accounts import get_aura
+from tests.support.database import sum_ledger
+from tests.support.dilemmas import cast_vote, create_dilemma, create_share_link, request_vote
+from tests.support.notifications import list_notifications
 from tossup.models.aura import AuraEvent
 
 USER_COUNT = 4
@@ -104,11 +101,6 @@ class Simulation:
             await action(*self.generator.choices(range(USER_COUNT), k=2))
 
 
-async def sum_ledger(context, user):
-    statement = select(func.sum(AuraEvent.points)).where(AuraEvent.user_id == user.uuid)
-    return (await context.execute(statement)).scalar() or 0
-
-
 @pytest.mark.parametrize("seed", range(6))
 async def test_total_equals_ledger_and_point_rules(create_user, context, seed):
     users = [await create_user() for _ in range(USER_COUNT)]
@@ -124,7 +116,7 @@ async def test_total_equals_ledger_and_point_rules(create_user, context, seed):
 
     expected_points = simulation.model.calculate_points()
     assert any(expected_points)
-    assert [await social.get_aura(user) for user in users] == expected_points
+    assert [await get_aura(user) for user in users] == expected_points
     assert [await sum_ledger(context, user) for user in users] == expected_points
 
 

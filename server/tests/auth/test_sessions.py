@@ -4,7 +4,7 @@ import pytest
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from sqlalchemy import delete
 
-from tests.support.accounts import sign_in
+from tests.support.accounts import request_sign_in
 from tests.support.api_user import assert_error
 from tests.support.sockets import RecordingSocket, wait_until
 from tossup.models.sessions import AuthSession
@@ -14,7 +14,7 @@ from tossup.models.users import UserStatus
 async def test_sign_in_ignores_case_and_surrounding_whitespace_of_email(client, create_user):
     await create_user("ana")
 
-    token = (await sign_in(client, " Ana@Example.com ")).json()["token"]
+    token = (await request_sign_in(client, " Ana@Example.com ")).json()["token"]
 
     response = await client.get("/account", headers={"Authorization": f"Bearer {token}"})
     assert response.json()["handle"] == "ana"
@@ -23,8 +23,8 @@ async def test_sign_in_ignores_case_and_surrounding_whitespace_of_email(client, 
 async def test_unknown_email_and_wrong_password_get_the_same_response(client, create_user):
     user = await create_user()
 
-    wrong_password = await sign_in(client, user.email, "another password")
-    unknown_email = await sign_in(client, "unknown@example.com")
+    wrong_password = await request_sign_in(client, user.email, "another password")
+    unknown_email = await request_sign_in(client, "unknown@example.com")
 
     assert_error(wrong_password, 401, "invalid_credentials")
     assert unknown_email.json() == wrong_password.json()
@@ -33,9 +33,9 @@ async def test_unknown_email_and_wrong_password_get_the_same_response(client, cr
 async def test_ten_failed_sign_ins_block_the_correct_password(client, create_user):
     user = await create_user()
     for _ in range(10):
-        assert (await sign_in(client, user.email, "wrong")).status_code == 401
+        assert (await request_sign_in(client, user.email, "wrong")).status_code == 401
 
-    response = await sign_in(client, user.email)
+    response = await request_sign_in(client, user.email)
 
     assert_error(response, 429, "rate_limited")
     assert 0 < int(response.headers["Retry-After"]) <= 15 * 60
@@ -50,7 +50,7 @@ async def test_malformed_authorization_header_returns_401(client, authorization)
 
 async def test_sign_out_revokes_only_the_current_session(client, create_user):
     user = await create_user()
-    other_token = (await sign_in(client, user.email)).json()["token"]
+    other_token = (await request_sign_in(client, user.email)).json()["token"]
 
     await user.call("POST", "/auth/signout")
 

@@ -4,17 +4,7 @@ from tests.support.chat import create_direct_chat, create_group
 
 
 @pytest.fixture
-async def ana(create_user):
-    return await create_user("ana")
-
-
-@pytest.fixture
-async def ben(create_user):
-    return await create_user("ben")
-
-
-@pytest.fixture
-async def cy(create_user):
+async def cyrus(create_user):
     return await create_user("cyrus")
 
 
@@ -29,8 +19,8 @@ async def ben_socket(connect_socket, ben):
 
 
 @pytest.fixture
-async def cy_socket(connect_socket, cy):
-    return await connect_socket(cy)
+async def cyrus_socket(connect_socket, cyrus):
+    return await connect_socket(cyrus)
 
 
 @pytest.fixture
@@ -40,6 +30,6 @@ async def chat(ana, ben):
 
 
 @pytest.fixture
-async def group(ana, ben, cy):
+async def group(ana, ben, cyrus):
     """A group that `ana` owns."""
-    return await create_group(ana, ben, cy)
+    return await create_group(ana, ben, cyrus)

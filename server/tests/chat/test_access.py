@@ -77,12 +77,12 @@ async def test_every_event_is_refused(outsider):
 
 
 @pytest.mark.parametrize("outsider", ["non_member", "removed", "left"], indirect=True)
-async def test_group_activity_is_not_delivered(ana, group, cy_socket, ana_socket, outsider):
-    message = await send_message(cy_socket, group)
+async def test_group_activity_is_not_delivered(ana, group, cyrus_socket, ana_socket, outsider):
+    message = await send_message(cyrus_socket, group)
     await set_reaction(ana_socket, message, "😂")
     await ana_socket.request("typing", {"conversationId": group["id"]})
     await mark_read(ana, message)
-    await delete_message(cy_socket, message)
+    await delete_message(cyrus_socket, message)
     await ana.call("PATCH", f"/conversations/{group['id']}", json={"name": "New"})
 
     await outsider.socket.flush()
@@ -100,6 +100,6 @@ async def test_revoked_session_receives_and_reads_nothing(ben, chat, ana_socket,
 
 
 async def test_expired_session_cannot_send(ana, chat, ana_socket, clock):
-    clock.offset += timedelta(days=91)
+    clock.advance(timedelta(days=91))
 
     assert get_error_code(await request_send(ana_socket, chat)) == "unauthenticated"

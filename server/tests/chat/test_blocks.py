@@ -1,5 +1,4 @@
 import pytest
-from sqlalchemy import update
 
 from tests.support.api_user import assert_error
 from tests.support.chat import (
@@ -10,25 +9,27 @@ from tests.support.chat import (
     send_message,
     set_reaction,
 )
+from tests.support.database import suspend_user
 from tests.support.social import block_user
-from tossup.models.users import User, UserStatus
 
 
-@pytest.fixture(params=["ben blocks cy", "cy blocks ben"])
-async def block(request, ben, cy, group):
-    await (block_user(ben, cy) if request.param == "ben blocks cy" else block_user(cy, ben))
+@pytest.fixture(params=["ben blocks cyrus", "cyrus blocks ben"])
+async def block(request, ben, cyrus, group):
+    await (
+        block_user(ben, cyrus) if request.param == "ben blocks cyrus" else block_user(cyrus, ben)
+    )
 
 
-async def test_chat_cannot_be_opened_across_a_block(ben, cy, block):
-    response = await ben.post("/conversations", json={"memberIds": [cy.id]})
+async def test_chat_cannot_be_opened_across_a_block(ben, cyrus, block):
+    response = await ben.post("/conversations", json={"memberIds": [cyrus.id]})
 
     assert_error(response, 404, "not_found")
 
 
 async def test_group_message_is_a_placeholder_across_a_block(
-    ben, group, block, ana_socket, ben_socket, cy_socket
+    ben, group, block, ana_socket, ben_socket, cyrus_socket
 ):
-    await send_message(cy_socket, group, "Secret")
+    await send_message(cyrus_socket, group, "Secret")
 
     [message] = await list_messages(ben, group)
     assert (message["status"], message["body"], message["sender"]) == ("unavailable", "", None)
@@ -37,15 +38,15 @@ async def test_group_message_is_a_placeholder_across_a_block(
 
 
 async def test_blocked_user_appears_in_no_response_or_event(
-    ben, cy, group, block, ana_socket, ben_socket, connect_socket
+    ben, cyrus, group, block, ana_socket, ben_socket, connect_socket
 ):
-    cy_socket = await connect_socket(cy)
-    original = await send_message(cy_socket, group, "Secret")
+    cyrus_socket = await connect_socket(cyrus)
+    original = await send_message(cyrus_socket, group, "Secret")
     reply = await send_message(ana_socket, group, quotedId=original["id"])
-    await set_reaction(cy_socket, reply, "😂")
+    await set_reaction(cyrus_socket, reply, "😂")
     await set_reaction(ana_socket, reply, "👍")
-    await cy_socket.request("typing", {"conversationId": group["id"]})
-    await mark_read(cy, reply)
+    await cyrus_socket.request("typing", {"conversationId": group["id"]})
+    await mark_read(cyrus, reply)
 
     await ben_socket.flush()
     responses = [
@@ -53,13 +54,13 @@ async def test_blocked_user_appears_in_no_response_or_event(
         await ben.list_items("/notifications"),
         await list_messages(ben, group),
     ]
-    for text in (cy.id, cy.handle, "Secret", "😂"):
+    for text in (cyrus.id, cyrus.handle, "Secret", "😂"):
         assert text not in str([responses, ben_socket.events])
     assert len(ben_socket.get_payloads("reaction:changed")) == 1
 
 
-async def test_blocked_messages_are_not_unread(ben, group, block, cy_socket):
-    await send_message(cy_socket, group)
+async def test_blocked_messages_are_not_unread(ben, group, block, cyrus_socket):
+    await send_message(cyrus_socket, group)
 
     assert (await get_conversation(ben, group))["unreadCount"] == 0
 
@@ -83,9 +84,7 @@ async def test_unblocking_restores_the_direct_conversation(ana, ben, chat):
 async def test_suspended_users_messages_are_hidden(ana, ben, chat, group, ben_socket, context):
     await send_message(ben_socket, group)
 
-    await context.execute(
-        update(User).where(User.id == ben.uuid).values(status=UserStatus.SUSPENDED)
-    )
+    await suspend_user(context, ben)
 
     assert await list_conversation_ids(ana) == [group["id"]]
     assert (await list_messages(ana, group))[0]["status"] == "unavailable"

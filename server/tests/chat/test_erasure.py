@@ -11,6 +11,7 @@ from tests.support.chat import (
     set_reaction,
     start_chat,
 )
+from tests.support.database import run_command
 from tossup.chat.erasure import erase_user_from_chats
 from tossup.models.chat import ChatMessage, Reaction
 from tossup.models.users import User, UserStatus
@@ -22,8 +23,7 @@ def erase_user(context):
         values = {"status": UserStatus.DELETED, "handle": None}
         await context.execute(update(User).where(User.id == user.uuid).values(values))
         for _ in range(2):
-            async with context.begin() as transaction:
-                await erase_user_from_chats(transaction, user.uuid)
+            await run_command(context, erase_user_from_chats, user.id)
 
     return erase
 
@@ -50,12 +50,12 @@ async def test_erased_reaction_is_in_the_changes(
     assert (await context.execute(select(Reaction))).all() == []
 
 
-async def test_group_gets_a_new_owner(ana, ben, cy, group, erase_user):
+async def test_group_gets_a_new_owner(ana, ben, cyrus, group, erase_user):
     await erase_user(ana)
 
     conversation = await get_conversation(ben, group)
 
-    assert conversation["ownerId"] in (ben.id, cy.id)
+    assert conversation["ownerId"] in (ben.id, cyrus.id)
     assert conversation["memberCount"] == 2
 
 

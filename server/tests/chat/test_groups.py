@@ -15,16 +15,16 @@ from tests.support.chat import (
 from tests.support.social import block_user, follow_user
 
 
-async def test_group_needs_a_name(ana, ben, cy):
-    response = await ana.post("/conversations", json={"memberIds": [ben.id, cy.id]})
+async def test_group_needs_a_name(ana, ben, cyrus):
+    response = await ana.post("/conversations", json={"memberIds": [ben.id, cyrus.id]})
 
     assert response.json()["fields"] == {"name": "missing"}
 
 
-async def test_owner_must_follow_every_member(ana, ben, cy):
+async def test_owner_must_follow_every_member(ana, ben, cyrus):
     await follow_user(ana, ben)
 
-    response = await ana.post("/conversations", json={"memberIds": [ben.id, cy.id], "name": "A"})
+    response = await ana.post("/conversations", json={"memberIds": [ben.id, cyrus.id], "name": "A"})
 
     assert_error(response, 403, "member_not_followed")
 
@@ -40,14 +40,14 @@ async def test_blocked_user_cannot_be_added(ana, group, create_user):
     assert_error(response, 404, "not_found")
 
 
-async def test_invitation_is_a_request_unless_the_member_follows_the_owner(ana, ben, cy):
-    for follower, followee in ((ana, ben), (ana, cy), (ben, ana)):
+async def test_invitation_is_a_request_unless_the_member_follows_the_owner(ana, ben, cyrus):
+    for follower, followee in ((ana, ben), (ana, cyrus), (ben, ana)):
         await follow_user(follower, followee)
 
-    group = await start_chat(ana, ben, cy, name="Crew")
+    group = await start_chat(ana, ben, cyrus, name="Crew")
 
     assert await list_conversation_ids(ben) == [group["id"]]
-    assert await list_conversation_ids(cy, "request") == [group["id"]]
+    assert await list_conversation_ids(cyrus, "request") == [group["id"]]
 
 
 async def test_member_33_is_refused(ana, ben, create_user):
@@ -72,11 +72,11 @@ async def test_rename_reaches_the_members(ana, ben, group, ben_socket):
     ("method", "path"),
     [("PATCH", ""), ("POST", "/members"), ("DELETE", "/members/{}"), ("DELETE", "/hidden-members")],
 )
-async def test_only_the_owner_manages_a_group(ben, cy, group, method, path):
+async def test_only_the_owner_manages_a_group(ben, cyrus, group, method, path):
     response = await ben.request(
         method,
-        f"/conversations/{group['id']}{path.format(cy.id)}",
-        json={"name": "Mine", "memberIds": [cy.id]},
+        f"/conversations/{group['id']}{path.format(cyrus.id)}",
+        json={"name": "Mine", "memberIds": [cyrus.id]},
     )
 
     assert_error(response, 403, "forbidden")
@@ -148,11 +148,11 @@ async def test_removing_a_non_member_returns_404(ana, group, create_user):
     assert_error(response, 404, "not_found")
 
 
-async def test_longest_standing_active_member_succeeds_the_owner(ana, ben, cy, create_user):
+async def test_longest_standing_active_member_succeeds_the_owner(ana, ben, cyrus, create_user):
     dana, eli = await create_user(), await create_user()
     await follow_user(ana, ben)
-    await follow_user(ana, cy)
-    group = await start_chat(ana, ben, cy, name="Crew")
+    await follow_user(ana, cyrus)
+    group = await start_chat(ana, ben, cyrus, name="Crew")
     await add_member(ana, group, dana)
     await add_member(ana, group, eli)
 
@@ -161,10 +161,10 @@ async def test_longest_standing_active_member_succeeds_the_owner(ana, ben, cy, c
     assert (await get_conversation(eli, group))["ownerId"] == dana.id
 
 
-async def test_owner_can_remove_a_member_whom_a_block_hides(ana, ben, cy, group):
+async def test_owner_can_remove_a_member_whom_a_block_hides(ana, ben, cyrus, group):
     await block_user(ana, ben)
 
     await ana.call("DELETE", f"/conversations/{group['id']}/hidden-members")
 
-    members = (await get_conversation(cy, group))["members"]
-    assert {member["id"] for member in members} == {ana.id, cy.id}
+    members = (await get_conversation(cyrus, group))["members"]
+    assert {member["id"] for member in members} == {ana.id, cyrus.id}

@@ -92,8 +92,8 @@ async def test_too_many_changes_are_reported_as_incomplete(ben, chat, ana_socket
     assert await get_changes(ben, chat, 0) == {"items": [], "version": 2, "isComplete": False}
 
 
-async def test_conversations_are_listed_by_latest_message(ana, cy, chat, ana_socket):
-    other_chat = await create_direct_chat(ana, cy)
+async def test_conversations_are_listed_by_latest_message(ana, cyrus, chat, ana_socket):
+    other_chat = await create_direct_chat(ana, cyrus)
     await send_message(ana_socket, other_chat)
     await send_message(ana_socket, chat, "Latest")
 

@@ -10,23 +10,19 @@ from tests.support.chat import (
     send_message,
     set_reaction,
 )
+from tests.support.database import run_command
 from tests.support.media import list_media_files, upload_photo
 from tossup.chat.message_changes import set_message_hidden
 from tossup.chat.message_queries import get_readable_message
 from tossup.core.errors import NotFoundError
 
 
-async def set_hidden(context, message, is_hidden):
-    async with context.begin() as transaction:
-        await set_message_hidden(transaction, UUID(message["id"]), is_hidden=is_hidden)
-
-
-async def test_deletion_reaches_every_member(group, ana_socket, ben_socket, cy_socket):
+async def test_deletion_reaches_every_member(group, ana_socket, ben_socket, cyrus_socket):
     message = await send_message(ana_socket, group)
 
     await delete_message(ana_socket, message)
 
-    for socket in (ana_socket, ben_socket, cy_socket):
+    for socket in (ana_socket, ben_socket, cyrus_socket):
         event = await socket.wait_for_event("message:deleted")
         assert (event["id"], event["deletedForAll"], event["body"]) == (message["id"], True, "")
 
@@ -117,7 +113,7 @@ async def test_hidden_message_loses_its_content(ana, ben, chat, ana_socket, cont
     photo = await upload_photo(ana)
     message = await send_message(ana_socket, chat, mediaId=photo["id"])
 
-    await set_hidden(context, message, True)
+    await run_command(context, set_message_hidden, message["id"], is_hidden=True)
 
     event = await ana_socket.wait_for_event("message:deleted")
     assert (event["status"], event["body"], event["media"]) == ("hidden", "", None)
@@ -129,9 +125,9 @@ async def test_hidden_message_loses_its_content(ana, ben, chat, ana_socket, cont
 async def test_restored_message_regains_its_content(ana, chat, ana_socket, ben_socket, context):
     photo = await upload_photo(ana)
     message = await send_message(ana_socket, chat, mediaId=photo["id"])
-    await set_hidden(context, message, True)
+    await run_command(context, set_message_hidden, message["id"], is_hidden=True)
 
-    await set_hidden(context, message, False)
+    await run_command(context, set_message_hidden, message["id"], is_hidden=False)
 
     event = await ben_socket.wait_for_event("message:restored")
     assert (event["body"], event["media"]) == ("Hello", photo)
@@ -139,9 +135,9 @@ async def test_restored_message_regains_its_content(ana, chat, ana_socket, ben_s
 
 async def test_restoring_keeps_a_deleted_message_deleted(ben, chat, ana_socket, context):
     message = await send_message(ana_socket, chat)
-    await set_hidden(context, message, True)
+    await run_command(context, set_message_hidden, message["id"], is_hidden=True)
     await delete_message(ana_socket, message)
 
-    await set_hidden(context, message, False)
+    await run_command(context, set_message_hidden, message["id"], is_hidden=False)
 
     assert (await list_messages(ben, chat))[0]["status"] == "deleted"

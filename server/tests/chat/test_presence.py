@@ -1,14 +1,11 @@
 from datetime import timedelta
 
+from tests.support.accounts import update_account
 from tests.support.chat import get_member
 
 
 async def is_online(viewer, conversation, member):
     return (await get_member(viewer, conversation, member))["online"]
-
-
-async def set_show_online(user, show_online):
-    await user.call("PATCH", "/account", json={"showOnline": show_online})
 
 
 async def list_presence_events(socket):
@@ -26,12 +23,12 @@ async def test_connecting_is_announced_once(ana, ben, chat, ana_socket, connect_
 
 
 async def test_presence_ends_two_minutes_after_the_last_ping(ana, ben, chat, ben_socket, clock):
-    clock.offset += timedelta(seconds=100)
+    clock.advance(timedelta(seconds=100))
     await ben_socket.request("presence:ping")
-    clock.offset += timedelta(seconds=100)
+    clock.advance(timedelta(seconds=100))
     assert await is_online(ana, chat, ben)
 
-    clock.offset += timedelta(seconds=21)
+    clock.advance(timedelta(seconds=21))
 
     assert not await is_online(ana, chat, ben)
 
@@ -39,7 +36,7 @@ async def test_presence_ends_two_minutes_after_the_last_ping(ana, ben, chat, ben
 async def test_minute_job_announces_expiry_once(
     ben, chat, ben_socket, ana_socket, clock, run_minute_jobs
 ):
-    clock.offset += timedelta(seconds=121)
+    clock.advance(timedelta(seconds=121))
 
     await run_minute_jobs()
     await run_minute_jobs()
@@ -48,10 +45,10 @@ async def test_minute_job_announces_expiry_once(
 
 
 async def test_switch_acts_at_once(ana, ben, chat, ben_socket, ana_socket):
-    await set_show_online(ben, False)
+    await update_account(ben, showOnline=False)
     assert not await is_online(ana, chat, ben)
 
-    await set_show_online(ben, True)
+    await update_account(ben, showOnline=True)
 
     assert await list_presence_events(ana_socket) == [(ben.id, False), (ben.id, True)]
 
@@ -59,16 +56,16 @@ async def test_switch_acts_at_once(ana, ben, chat, ben_socket, ana_socket):
 async def test_user_with_the_switch_off_is_never_announced(
     ben, chat, ana_socket, connect_socket, clock, run_minute_jobs
 ):
-    await set_show_online(ben, False)
+    await update_account(ben, showOnline=False)
     await connect_socket(ben)
-    clock.offset += timedelta(seconds=121)
+    clock.advance(timedelta(seconds=121))
     await run_minute_jobs()
 
     assert await list_presence_events(ana_socket) == []
 
 
 async def test_user_with_the_switch_off_sees_nobody(ana, ben, chat, ana_socket, connect_socket):
-    await set_show_online(ana, False)
+    await update_account(ana, showOnline=False)
 
     await connect_socket(ben)
 
@@ -76,7 +73,7 @@ async def test_user_with_the_switch_off_sees_nobody(ana, ben, chat, ana_socket, 
     assert await list_presence_events(ana_socket) == []
 
 
-async def test_stranger_receives_no_presence(ben, chat, cy_socket, connect_socket):
+async def test_stranger_receives_no_presence(ben, chat, cyrus_socket, connect_socket):
     await connect_socket(ben)
 
-    assert await list_presence_events(cy_socket) == []
+    assert await list_presence_events(cyrus_socket) == []

@@ -119,8 +119,8 @@ async def test_reply_embeds_the_quoted_message(ana, chat, ana_socket, ben_socket
     assert (quote["body"], quote["sequence"], quote["sender"]["id"]) == ("Navy", 1, ana.id)
 
 
-async def test_quote_from_another_conversation_is_refused(ana, cy, chat, ana_socket):
-    foreign_message = await send_message(ana_socket, await create_direct_chat(ana, cy))
+async def test_quote_from_another_conversation_is_refused(ana, cyrus, chat, ana_socket):
+    foreign_message = await send_message(ana_socket, await create_direct_chat(ana, cyrus))
 
     acknowledgement = await request_send(ana_socket, chat, quotedId=foreign_message["id"])
 
@@ -141,8 +141,8 @@ async def test_upload_of_another_user_is_refused(ben, chat, ana_socket):
     assert get_error_code(acknowledgement) == "media_not_found"
 
 
-async def test_vote_on_a_sent_dilemma_earns_share_points(ana, ben, cy, chat, ana_socket):
-    dilemma = await create_dilemma(cy)
+async def test_vote_on_a_sent_dilemma_earns_share_points(ana, ben, cyrus, chat, ana_socket):
+    dilemma = await create_dilemma(cyrus)
     message = await send_message(ana_socket, chat, "", dilemmaId=dilemma["id"])
 
     await cast_vote(ben, dilemma, share_id=message["shareId"])
@@ -151,9 +151,9 @@ async def test_vote_on_a_sent_dilemma_earns_share_points(ana, ben, cy, chat, ana
     assert (await ana.call("GET", "/account"))["aura"] == 3
 
 
-async def test_dilemma_across_a_block_cannot_be_sent(ana, cy, chat, ana_socket):
-    dilemma = await create_dilemma(cy)
-    await block_user(cy, ana)
+async def test_dilemma_across_a_block_cannot_be_sent(ana, cyrus, chat, ana_socket):
+    dilemma = await create_dilemma(cyrus)
+    await block_user(cyrus, ana)
 
     acknowledgement = await request_send(ana_socket, chat, dilemmaId=dilemma["id"])
 

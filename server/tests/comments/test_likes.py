@@ -2,10 +2,10 @@ import asyncio
 
 import pytest
 
+from tests.support.accounts import get_aura
 from tests.support.api_user import assert_error
 from tests.support.social import (
     delete_comment,
-    get_aura,
     like_comment,
     list_comments,
     post_comment,
@@ -28,23 +28,23 @@ async def test_concurrent_likes_count_once_per_user(create_user, ana, dilemma, c
     assert await get_aura(ana) == 6
 
 
-async def test_repeated_unlike_reverses_the_like_once(ana, bob, comment):
-    assert (await like_comment(bob, comment))["isLiked"]
+async def test_repeated_unlike_reverses_the_like_once(ana, ben, comment):
+    assert (await like_comment(ben, comment))["isLiked"]
 
-    await unlike_comment(bob, comment)
-    result = await unlike_comment(bob, comment)
+    await unlike_comment(ben, comment)
+    result = await unlike_comment(ben, comment)
 
     assert (result["likeCount"], result["isLiked"]) == (0, False)
     assert await get_aura(ana) == 0
 
 
-async def test_like_loop_gains_nothing_and_notifies_once(ana, bob, comment, connect_socket):
+async def test_like_loop_gains_nothing_and_notifies_once(ana, ben, comment, connect_socket):
     socket = await connect_socket(ana)
 
     for _ in range(3):
-        await like_comment(bob, comment)
-        await unlike_comment(bob, comment)
-    await like_comment(bob, comment)
+        await like_comment(ben, comment)
+        await unlike_comment(ben, comment)
+    await like_comment(ben, comment)
 
     await socket.flush()
     assert len(socket.get_payloads("notification:new")) == 1
@@ -56,7 +56,7 @@ async def test_own_like_is_counted_and_earns_nothing(ana, comment):
     assert await get_aura(ana) == 0
 
 
-async def test_liking_a_deleted_comment_returns_404(ana, bob, comment):
+async def test_liking_a_deleted_comment_returns_404(ana, ben, comment):
     await delete_comment(ana, comment)
 
-    assert_error(await bob.put(f"/comments/{comment['id']}/like"), 404, "not_found")
+    assert_error(await ben.put(f"/comments/{comment['id']}/like"), 404, "not_found")

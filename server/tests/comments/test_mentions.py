@@ -4,12 +4,12 @@ from hypothesis import strategies as st
 
 from tests.support.api_user import assert_error
 from tests.support.dilemmas import cast_vote, create_dilemma
+from tests.support.notifications import list_notification_kinds
 from tests.support.social import (
     block_user,
     follow_user,
     get_handles,
     list_comments,
-    list_notification_kinds,
     post_comment,
     request_comment,
 )
@@ -46,47 +46,47 @@ def test_handle_between_spaces_is_always_a_mention(prefix, handle, suffix):
     assert handle.lower() in parse_mentions(f"{prefix} @{handle} {suffix}")
 
 
-async def test_existing_unblocked_handles_are_linked_and_notified(create_user, ana, bob, dilemma):
+async def test_existing_unblocked_handles_are_linked_and_notified(create_user, ana, ben, dilemma):
     blocker = await create_user("blocker")
     await block_user(blocker, ana)
 
-    comment = await post_comment(ana, dilemma, "@BOB @blocker @nobody")
+    comment = await post_comment(ana, dilemma, "@BEN @blocker @nobody")
 
-    assert get_handles(comment["mentions"]) == ["bob"]
-    assert await list_notification_kinds(bob) == ["mention"]
+    assert get_handles(comment["mentions"]) == ["ben"]
+    assert await list_notification_kinds(ben) == ["mention"]
     assert await list_notification_kinds(blocker) == []
 
 
-async def test_mention_is_not_linked_for_a_viewer_across_a_block(asker, ana, bob, dilemma):
-    await post_comment(ana, dilemma, "@bob")
-    await block_user(bob, asker)
+async def test_mention_is_not_linked_for_a_viewer_across_a_block(author, ana, ben, dilemma):
+    await post_comment(ana, dilemma, "@ben")
+    await block_user(ben, author)
 
-    assert (await list_comments(asker, dilemma))[0]["mentions"] == []
-
-
-async def test_mentioned_asker_gets_one_notification(asker, ana, dilemma):
-    await post_comment(ana, dilemma, "@asker")
-
-    assert await list_notification_kinds(asker) == ["mention"]
+    assert (await list_comments(author, dilemma))[0]["mentions"] == []
 
 
-async def test_mention_in_a_blocked_thread_does_not_notify(asker, ana, bob, dilemma):
+async def test_mentioned_asker_gets_one_notification(author, ana, dilemma):
+    await post_comment(ana, dilemma, "@author")
+
+    assert await list_notification_kinds(author) == ["mention"]
+
+
+async def test_mention_in_a_blocked_thread_does_not_notify(author, ana, ben, dilemma):
     parent = await post_comment(ana, dilemma)
-    await block_user(bob, ana)
+    await block_user(ben, ana)
 
-    await post_comment(asker, dilemma, "@bob", parent=parent)
+    await post_comment(author, dilemma, "@ben", parent=parent)
 
-    assert await list_notification_kinds(bob) == []
+    assert await list_notification_kinds(ben) == []
 
 
 async def test_unlisted_dilemma_notifies_only_its_author_voters_and_commenters(
-    create_user, asker, ana
+    create_user, author, ana
 ):
-    dilemma = await create_dilemma(asker, visibility="unlisted")
+    dilemma = await create_dilemma(author, visibility="unlisted")
     voter, commenter, outsider = [await create_user() for _ in range(3)]
     await cast_vote(voter, dilemma)
     await post_comment(commenter, dilemma)
-    users = [asker, voter, commenter, outsider]
+    users = [author, voter, commenter, outsider]
 
     comment = await post_comment(ana, dilemma, " ".join(f"@{user.handle}" for user in users))
 
@@ -125,9 +125,9 @@ async def test_suggestions_list_the_thread_then_followed_users_then_others(
     assert len(long_list_queries) == len(empty_list_queries)
 
 
-async def test_suggestions_before_typing_omit_the_viewer_and_voters(create_user, ana, bob, dilemma):
+async def test_suggestions_before_typing_omit_the_viewer_and_voters(create_user, ana, ben, dilemma):
     await cast_vote(await create_user(), dilemma)
     await post_comment(ana, dilemma)
-    await post_comment(bob, dilemma)
+    await post_comment(ben, dilemma)
 
-    assert await list_suggested_handles(ana, dilemma, "") == ["asker", "bob"]
+    assert await list_suggested_handles(ana, dilemma, "") == ["author", "ben"]

@@ -34,11 +34,11 @@ async def insert_comments(context, author, dilemma, comment_count):
     return [str(comment.id) for comment in comments]
 
 
-async def test_like_is_worth_ten_hours(ana, bob, dilemma, clock):
-    await like_comment(bob, await post_comment(ana, dilemma, "liked"))
-    clock.offset += timedelta(hours=9.9)
+async def test_like_is_worth_ten_hours(ana, ben, dilemma, clock):
+    await like_comment(ben, await post_comment(ana, dilemma, "liked"))
+    clock.advance(timedelta(hours=9.9))
     await post_comment(ana, dilemma, "9.9 hours newer")
-    clock.offset += timedelta(hours=0.2)
+    clock.advance(timedelta(hours=0.2))
     await post_comment(ana, dilemma, "10.1 hours newer")
 
     assert await list_comment_texts(ana, dilemma) == [
@@ -48,11 +48,11 @@ async def test_like_is_worth_ten_hours(ana, bob, dilemma, clock):
     ]
 
 
-async def test_reply_is_worth_five_hours(ana, bob, dilemma, clock):
-    await post_comment(bob, dilemma, parent=await post_comment(ana, dilemma, "answered"))
-    clock.offset += timedelta(hours=4.9)
+async def test_reply_is_worth_five_hours(ana, ben, dilemma, clock):
+    await post_comment(ben, dilemma, parent=await post_comment(ana, dilemma, "answered"))
+    clock.advance(timedelta(hours=4.9))
     await post_comment(ana, dilemma, "4.9 hours newer")
-    clock.offset += timedelta(hours=0.2)
+    clock.advance(timedelta(hours=0.2))
     await post_comment(ana, dilemma, "5.1 hours newer")
 
     assert await list_comment_texts(ana, dilemma) == [
@@ -72,36 +72,36 @@ async def test_own_likes_and_replies_carry_no_weight(ana, dilemma):
     assert await list_comment_texts(ana, dilemma) == ["newer", "older"]
 
 
-async def test_undone_likes_and_replies_carry_no_weight(ana, bob, dilemma):
+async def test_undone_likes_and_replies_carry_no_weight(ana, ben, dilemma):
     older_comment = await post_comment(ana, dilemma, "older")
     await post_comment(ana, dilemma, "newer")
-    await like_comment(bob, older_comment)
-    reply = await post_comment(bob, dilemma, parent=older_comment)
+    await like_comment(ben, older_comment)
+    reply = await post_comment(ben, dilemma, parent=older_comment)
 
-    await unlike_comment(bob, older_comment)
-    await delete_comment(bob, reply)
+    await unlike_comment(ben, older_comment)
+    await delete_comment(ben, reply)
 
     assert await list_comment_texts(ana, dilemma) == ["newer", "older"]
 
 
 async def test_paging_keeps_the_first_order_while_scores_and_time_change(
-    ana, bob, dilemma, context, clock
+    ana, ben, dilemma, context, clock
 ):
     await insert_comments(context, ana, dilemma, 100)
     generator = random.Random(1)
-    for comment in generator.sample(await list_comments(bob, dilemma), 30):
-        await like_comment(bob, comment)
-    expected_comments = await list_comments(bob, dilemma)
+    for comment in generator.sample(await list_comments(ben, dilemma), 30):
+        await like_comment(ben, comment)
+    expected_comments = await list_comments(ben, dilemma)
     path = f"/dilemmas/{dilemma['id']}/comments"
 
-    page = await bob.call("GET", path)
+    page = await ben.call("GET", path)
     comments = page["items"]
     while page["nextCursor"]:
-        clock.offset += timedelta(hours=7)
+        clock.advance(timedelta(hours=7))
         for comment in generator.sample(expected_comments, 15):
-            await (unlike_comment if comment["isLiked"] else like_comment)(bob, comment)
-        await post_comment(bob, dilemma, parent=generator.choice(expected_comments))
-        page = await bob.call("GET", path, params={"cursor": page["nextCursor"]})
+            await (unlike_comment if comment["isLiked"] else like_comment)(ben, comment)
+        await post_comment(ben, dilemma, parent=generator.choice(expected_comments))
+        page = await ben.call("GET", path, params={"cursor": page["nextCursor"]})
         comments += page["items"]
 
     assert [comment["id"] for comment in comments] == [item["id"] for item in expected_comments]

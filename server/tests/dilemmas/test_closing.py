@@ -12,11 +12,11 @@ from tests.support.dilemmas import (
     create_dilemma,
     get_dilemma,
     get_vote_counts,
-    list_notifications,
     request_vote,
     save_dilemma,
     set_outcome,
 )
+from tests.support.notifications import list_notifications
 from tests.support.social import block_user
 from tossup.core.context import Context
 from tossup.dilemmas import closing, fan_out
@@ -42,7 +42,7 @@ async def popular_dilemma(author, create_user, monkeypatch):
 
 
 async def test_dilemma_reads_as_closed_and_shows_results_at_its_deadline(viewer, dilemma, clock):
-    clock.offset += timedelta(hours=24)
+    clock.advance(timedelta(hours=24))
 
     card = await get_dilemma(viewer, dilemma)
 
@@ -53,7 +53,7 @@ async def test_job_closes_every_due_dilemma(author, clock, context, run_minute_j
     monkeypatch.setattr(closing, "CLOSING_BATCH_SIZE", 2)
     for hours in (1, 1, 1, 6):
         await create_dilemma(author, durationHours=hours)
-    clock.offset += timedelta(minutes=61)
+    clock.advance(timedelta(minutes=61))
 
     await run_minute_jobs()
 
@@ -71,7 +71,7 @@ async def test_closing_early_ends_voting(author, viewer, dilemma):
 
 
 async def test_closing_after_the_deadline_keeps_the_deadline(author, dilemma, clock):
-    clock.offset += timedelta(hours=25)
+    clock.advance(timedelta(hours=25))
 
     assert (await close_dilemma(author, dilemma))["closesAt"] == dilemma["closesAt"]
 
@@ -83,7 +83,7 @@ async def test_author_voters_and_savers_get_the_result_once(
     await cast_vote(viewer, dilemma, 1)
     for user in (author, viewer, saver):
         await save_dilemma(user, dilemma)
-    clock.offset += timedelta(hours=24)
+    clock.advance(timedelta(hours=24))
 
     await asyncio.gather(run_minute_jobs(), run_minute_jobs())
     await run_minute_jobs()
@@ -141,7 +141,7 @@ async def test_interrupted_fan_out_resumes(popular_dilemma, runtime, clock, cont
         await closing.close_due_dilemmas(Context(runtime))
         await runtime.wait_for_background_tasks()
 
-    clock.offset += timedelta(hours=1)
+    clock.advance(timedelta(hours=1))
     with monkeypatch.context() as patch:
         patch.setattr(fan_out, "notify_users", crash_after_first_batch)
         await run_closing_job()
@@ -153,7 +153,7 @@ async def test_interrupted_fan_out_resumes(popular_dilemma, runtime, clock, cont
 
 
 async def test_outcome_is_shown_to_everyone(author, viewer, dilemma, clock):
-    clock.offset += timedelta(hours=24)
+    clock.advance(timedelta(hours=24))
 
     await set_outcome(author, dilemma, 1, note=" Needed the caffeine ")
 

@@ -4,12 +4,12 @@ from collections import Counter
 import pytest
 from sqlalchemy import func, select
 
+from tests.support.accounts import get_aura
 from tests.support.dilemmas import (
     cast_vote,
     close_dilemma,
     create_dilemma,
     create_share_link,
-    get_aura,
     get_dilemma,
     get_vote_counts,
     request_vote,
@@ -66,7 +66,7 @@ async def test_votes_concurrent_with_closing_are_counted_or_refused(author, crea
 
 
 async def test_votes_through_crossed_share_links_lose_no_point(create_user, context):
-    ana, bo = await create_user("ana"), await create_user("bob")
+    ana, bo = await create_user("ana"), await create_user("ben")
     anas_dilemma, bos_dilemma = await create_dilemma(ana), await create_dilemma(bo)
     links = [
         (anas_dilemma, await create_share_link(bo, anas_dilemma)),

@@ -11,12 +11,14 @@ from tests.support.dilemmas import build_dilemma_body, cast_vote, create_dilemma
 from tossup.dilemmas.tags import normalize_tag
 
 
-async def post_dilemma(user, **fields):
+async def request_dilemma(user, **fields):
     return await user.post("/dilemmas", json=build_dilemma_body(**fields))
 
 
 async def test_created_dilemma_is_open_and_public(author):
-    response = await post_dilemma(author, text=" Which? ", options=["A", "B", "C"], durationHours=6)
+    response = await request_dilemma(
+        author, text=" Which? ", options=["A", "B", "C"], durationHours=6
+    )
 
     card = response.json()
     assert response.status_code == 201
@@ -50,7 +52,7 @@ async def test_created_dilemma_is_open_and_public(author):
     ],
 )
 async def test_invalid_field_returns_422(author, fields, expected):
-    response = await post_dilemma(author, **fields)
+    response = await request_dilemma(author, **fields)
 
     assert_error(response, 422, "validation_failed")
     assert response.json()["fields"] == expected
@@ -121,7 +123,7 @@ async def test_21st_dilemma_of_a_day_returns_429(author):
     for _ in range(20):
         await create_dilemma(author)
 
-    response = await post_dilemma(author)
+    response = await request_dilemma(author)
 
     assert_error(response, 429, "rate_limited")
     assert response.json()["limit"] == "dilemmas"
@@ -133,4 +135,4 @@ async def test_retry_consumes_no_quota(author):
     for _ in range(21):
         await author.call("POST", "/dilemmas", json=body)
 
-    assert (await post_dilemma(author)).status_code == 201
+    assert (await request_dilemma(author)).status_code == 201

@@ -59,7 +59,7 @@ async def test_histogram_of_each_duration_includes_the_last_minute(
     dilemma = await create_dilemma(author, durationHours=duration_hours)
     clock.offset = timedelta(hours=duration_hours, minutes=-1)
     await cast_vote(viewer, dilemma)
-    clock.offset += timedelta(days=30)
+    clock.advance(timedelta(days=30))
 
     insights = await get_insights(author, dilemma)
 
@@ -73,7 +73,7 @@ async def test_histogram_of_each_duration_includes_the_last_minute(
 async def test_timing_ends_at_an_early_close(author, dilemma, clock):
     clock.offset = timedelta(minutes=90)
     await close_dilemma(author, dilemma)
-    clock.offset += timedelta(hours=10)
+    clock.advance(timedelta(hours=10))
 
     assert len((await get_insights(author, dilemma))["votesPerHour"]) == 2
 

@@ -63,7 +63,7 @@ async def test_dilemma_past_its_deadline_leaves_only_the_feeds(author, viewer, c
     await follow_user(viewer, author)
     dilemma = await create_listed_dilemma(author, viewer, durationHours=1)
 
-    clock.offset += timedelta(minutes=61)
+    clock.advance(timedelta(minutes=61))
 
     for path in PAGED_PATHS:
         expected_ids = [] if path.startswith("/feed") else [dilemma["id"]]

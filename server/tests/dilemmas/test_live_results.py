@@ -4,11 +4,12 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.database import run_command
 from tests.support.dilemmas import cast_vote, create_dilemma, get_vote_counts, set_outcome
 from tests.support.social import block_user
 from tossup.dilemmas import live_results
 from tossup.dilemmas.live_results import ResultsPublisher
-from tossup.dilemmas.removal import hide_dilemma
+from tossup.dilemmas.removal import set_dilemma_hidden
 
 EVENT = "results:changed"
 
@@ -103,7 +104,7 @@ async def test_deadline_and_outcome_reach_a_subscriber_who_did_not_vote(
 ):
     socket = await subscribe(viewer, dilemma)
 
-    clock.offset += timedelta(hours=24)
+    clock.advance(timedelta(hours=24))
     [[closing_update]] = await poll(socket)
     await set_outcome(author, dilemma, note="Done")
     [[outcome_update]] = await poll(socket)
@@ -131,8 +132,7 @@ async def test_hiding_ends_updates(viewer, dilemma, subscribe, poll, context):
     socket = await subscribe(viewer, dilemma)
     await cast_vote(viewer, dilemma)
 
-    async with context.begin() as transaction:
-        await hide_dilemma(transaction, dilemma["id"])
+    await run_command(context, set_dilemma_hidden, dilemma["id"], is_hidden=True)
 
     assert await poll(socket) == [[]]
 

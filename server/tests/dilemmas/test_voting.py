@@ -3,18 +3,18 @@ from uuid import uuid4
 
 from sqlalchemy import select
 
+from tests.support.accounts import get_aura
 from tests.support.api_user import assert_error
 from tests.support.dilemmas import (
     cast_vote,
     close_dilemma,
     create_dilemma,
     create_share_link,
-    get_aura,
     get_dilemma,
     get_vote_counts,
-    list_notifications,
     request_vote,
 )
+from tests.support.notifications import list_notifications
 from tossup.dilemmas import voting
 from tossup.models.dilemmas import Vote
 
@@ -78,7 +78,7 @@ async def test_vote_on_own_dilemma_returns_403(author, dilemma):
 
 
 async def test_vote_after_deadline_returns_403_before_the_job_runs(viewer, dilemma, clock):
-    clock.offset += timedelta(hours=24)
+    clock.advance(timedelta(hours=24))
 
     response = await request_vote(viewer, dilemma)
 
@@ -100,7 +100,7 @@ async def test_vote_on_unknown_dilemma_returns_404(viewer, dilemma):
 
 
 async def test_vote_stores_seconds_after_post(viewer, dilemma, clock, context):
-    clock.offset += timedelta(hours=2)
+    clock.advance(timedelta(hours=2))
 
     await cast_vote(viewer, dilemma)
 

@@ -19,9 +19,7 @@ from tossup.media.queries import build_dilemma_media_json
 def attach_message_media(context):
     async def attach(user, media):
         async with context.begin() as transaction:
-            return await attach_to_message(
-                transaction, user_id=user.uuid, media_id=UUID(media["id"])
-            )
+            await attach_to_message(transaction, user_id=user.uuid, media_id=UUID(media["id"]))
 
     return attach
 

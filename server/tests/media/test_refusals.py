@@ -5,21 +5,21 @@ from io import BytesIO
 import av
 import pytest
 from PIL import Image
-from sqlalchemy import func, select
 
 from tests.support.api_user import assert_error
+from tests.support.database import count_rows
 from tests.support.media import (
     create_animation,
     create_image,
     create_video,
     encode_image,
     list_media_files,
-    post_media,
+    request_upload,
     upload_media,
     upload_photo,
 )
 from tossup.core.errors import UnauthenticatedError
-from tossup.media.limits import MAX_IMAGE_BYTES, MAX_VIDEO_BYTES, UPLOAD_RATE_LIMIT
+from tossup.media.limits import MAX_IMAGE_BYTES, MAX_VIDEO_BYTES, UPLOAD_LIMIT
 from tossup.media.service import store_upload
 from tossup.models.media import Media
 from tossup.models.users import UserStatus
@@ -32,9 +32,9 @@ def assert_refused(user, context, runtime):
     """Upload `content`, and assert the error and that nothing is left behind."""
 
     async def upload_and_assert(content, status, code):
-        response = await post_media(user, content)
+        response = await request_upload(user, content)
         assert_error(response, status, code)
-        assert (await context.execute(select(func.count()).select_from(Media))).scalar() == 0
+        assert await count_rows(context, Media) == 0
         assert list_media_files(runtime) == []
         assert list((runtime.settings.media_directory / "tmp").glob("*")) == []
         return response.json()["message"]
@@ -52,7 +52,7 @@ class RecordingBody:
         yield b"--boundary--"
 
 
-def truncate(content):
+def truncate_file(content):
     return content[: len(content) * 2 // 3]
 
 
@@ -76,7 +76,7 @@ async def test_other_file_types_are_unsupported(assert_refused, content):
 async def test_truncated_image_is_corrupt(assert_refused, image_format):
     image = Image.effect_mandelbrot((200, 200), (-2, -1.5, 1, 1.5), 50).convert("RGB")
 
-    await assert_refused(truncate(encode_image(image, image_format)), 422, "corrupt_media")
+    await assert_refused(truncate_file(encode_image(image, image_format)), 422, "corrupt_media")
 
 
 async def test_video_without_its_index_is_corrupt(assert_refused):
@@ -207,10 +207,10 @@ async def test_upload_without_a_token_is_refused_before_the_body_is_read(client)
 
 async def test_301st_upload_in_a_day_is_rate_limited(user, runtime):
     for _ in range(299):
-        await runtime.rate_limiter.consume(UPLOAD_RATE_LIMIT, user.uuid)
+        await runtime.rate_limiter.consume(UPLOAD_LIMIT, user.uuid)
     await upload_photo(user)
 
-    response = await post_media(user, encode_image(create_image()))
+    response = await request_upload(user, encode_image(create_image()))
 
     assert_error(response, 429, "rate_limited")
     assert response.json()["limit"] == "uploads"
@@ -229,7 +229,7 @@ async def test_upload_that_finishes_after_account_deletion_is_discarded(
 
 async def test_upload_that_delivers_no_file_consumes_no_quota(user, runtime):
     for _ in range(299):
-        await runtime.rate_limiter.consume(UPLOAD_RATE_LIMIT, user.uuid)
+        await runtime.rate_limiter.consume(UPLOAD_LIMIT, user.uuid)
     await user.post("/media", content=RecordingBody(), headers=MULTIPART_HEADERS)
 
     assert (await upload_photo(user))["kind"] == "photo"

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.accounts import get_account, sign_in
+from tests.support.accounts import request_account, request_sign_in
 from tests.support.api_user import assert_error
 from tests.support.moderation import (
     list_log,
@@ -44,7 +44,7 @@ async def test_suspended_user_reads_the_reason_and_support_address(author, suspe
 async def test_new_session_is_suspended_too(client, author, suspend_author):
     await suspend_author()
 
-    response = await get_account(client, await sign_in(client, author.email))
+    response = await request_account(client, await request_sign_in(client, author.email))
 
     assert_error(response, 403, "account_suspended")
 

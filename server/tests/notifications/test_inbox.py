@@ -1,18 +1,8 @@
 import pytest
 
 from tests.support.api_user import assert_error
-from tests.support.dilemmas import cast_vote, close_dilemma, create_dilemma, set_outcome
+from tests.support.dilemmas import cast_vote, close_dilemma, set_outcome
 from tests.support.social import block_user, delete_comment, follow_user, post_comment
-
-
-@pytest.fixture
-async def author(create_user):
-    return await create_user("author")
-
-
-@pytest.fixture
-async def dilemma(author):
-    return await create_dilemma(author)
 
 
 async def count_unread(user):

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.dilemmas import cast_vote, create_dilemma
+from tests.support.notifications import register_push_token
 from tests.support.social import follow_user
 from tossup.models.notifications import NotificationKind
 from tossup.models.users import Locale
@@ -15,14 +16,10 @@ def list_pushes(client):
     return list_payloads
 
 
-async def register_token(user):
-    await user.call("PUT", "/notifications/push-token", json={"token": "abc", "platform": "ios"})
-
-
 async def test_registration_reaches_the_gateway(create_user, runtime):
     user = await create_user()
 
-    await register_token(user)
+    await register_push_token(user)
 
     [token] = runtime.services.push_gateway.tokens
     assert (token.user_id, token.value, token.platform) == (user.uuid, "abc", "ios")
@@ -30,7 +27,7 @@ async def test_registration_reaches_the_gateway(create_user, runtime):
 
 async def test_push_has_the_recipients_language_and_tokens(create_user, list_pushes):
     user = await create_user(locale=Locale.ES)
-    await register_token(user)
+    await register_push_token(user)
 
     await follow_user(await create_user(display_name="Ana {0}"), user)
 
@@ -41,7 +38,7 @@ async def test_push_has_the_recipients_language_and_tokens(create_user, list_pus
 
 async def test_sign_out_drops_the_token(create_user, list_pushes):
     user = await create_user()
-    await register_token(user)
+    await register_push_token(user)
     await user.call("POST", "/auth/signout")
 
     await follow_user(await create_user(), user)
@@ -51,8 +48,8 @@ async def test_sign_out_drops_the_token(create_user, list_pushes):
 
 async def test_token_moves_to_the_next_account_on_the_device(create_user, list_pushes):
     previous_user, current_user = await create_user(), await create_user()
-    await register_token(previous_user)
-    await register_token(current_user)
+    await register_push_token(previous_user)
+    await register_push_token(current_user)
 
     await follow_user(current_user, previous_user)
 

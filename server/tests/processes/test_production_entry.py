@@ -6,7 +6,7 @@ import httpx
 import pytest
 
 from dev.databases import SERVER_DIRECTORY
-from tests.support.accounts import sign_up
+from tests.support.accounts import request_sign_up
 from tests.support.processes import build_environment, create_api_process
 
 
@@ -37,10 +37,10 @@ async def test_forwarded_address_counts_only_from_a_trusted_proxy(
         await api.start()
         responses = []
         async with httpx.AsyncClient(base_url=api.url, timeout=30) as client:
-            for handle, address in (("ana", "127.0.0.2"), ("bob", "127.0.0.3")):
+            for handle, address in (("ana", "127.0.0.2"), ("ben", "127.0.0.3")):
                 client.headers["X-Forwarded-For"] = address
                 responses.append(
-                    await sign_up(client, email=f"{handle}@example.com", handle=handle)
+                    await request_sign_up(client, email=f"{handle}@example.com", handle=handle)
                 )
     finally:
         await api.kill()

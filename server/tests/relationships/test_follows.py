@@ -1,7 +1,8 @@
 import asyncio
 
+from tests.support.accounts import get_aura
 from tests.support.api_user import assert_error
-from tests.support.social import follow_user, get_aura, get_profile, unfollow_user
+from tests.support.social import follow_user, get_profile, unfollow_user
 from tossup.models.users import UserStatus
 from tossup.relationships.follows import FOLLOW_LIMIT
 

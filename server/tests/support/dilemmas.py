@@ -55,14 +55,6 @@ def get_vote_counts(dilemma):
     return [option["voteCount"] for option in dilemma["results"]["options"]]
 
 
-async def get_aura(user):
-    return (await user.call("GET", "/account"))["aura"]
-
-
-async def list_notifications(user, kind):
-    return [item for item in await user.list_items("/notifications") if item["kind"] == kind]
-
-
 async def list_ids(user, url):
     """Return the ids on every page of `url`, which may have a query string."""
     path, _, query = url.partition("?")

@@ -72,13 +72,13 @@ def create_video(
     return file.getvalue()
 
 
-async def post_media(user, content):
+async def request_upload(user, content):
     """Upload `content` under a name and type that are wrong for all but JPEG."""
     return await user.post("/media", files={"file": ("upload.jpg", content, "image/jpeg")})
 
 
 async def upload_media(user, content):
-    response = await post_media(user, content)
+    response = await request_upload(user, content)
     assert response.status_code == 201, response.text
     return response.json()
 

@@ -23,10 +23,6 @@ async def get_profile(user):
     return await user.call("GET", f"/users/{user.handle}")
 
 
-async def get_aura(user):
-    return (await get_profile(user))["aura"]
-
-
 def get_handles(users):
     return [user["handle"] for user in users]
 
@@ -63,7 +59,3 @@ async def request_comment(user, dilemma, text="The second one", *, parent=None):
 
 async def list_comment_texts(user, dilemma):
     return [comment["text"] for comment in await list_comments(user, dilemma)]
-
-
-async def list_notification_kinds(user):
-    return [notification["kind"] for notification in await user.list_items("/notifications")]

@@ -14,6 +14,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
+from tossup.auth.deletion_lock import lock_for_deletion
 from tossup.auth.sessions import revoke_user_sessions
 from tossup.chat.erasure import erase_user_from_chats
 from tossup.comments.erasure import erase_social_activity
@@ -31,6 +32,7 @@ SECOND_ERASURE_DELAY = timedelta(minutes=5)
 
 async def delete_account(context: Context, user_id: UUID) -> None:
     async with context.begin() as transaction:
+        await lock_for_deletion(transaction, user_id)
         await _erase_identity(transaction, user_id)
         await transaction.execute(
             insert(PendingErasure)

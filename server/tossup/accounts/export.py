@@ -4,9 +4,8 @@ import asyncio
 from typing import Any
 from uuid import UUID
 
-from limits import parse
-from sqlalchemy import case, func, select
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+import limits
+from sqlalchemy import case, select
 from sqlmodel import col
 
 from tossup.access.predicates import VIEWER_ID, is_dilemma_visible, is_user_visible
@@ -14,7 +13,8 @@ from tossup.accounts.export_schemas import AccountExport
 from tossup.accounts.service import get_account
 from tossup.core.context import Context
 from tossup.core.rate_limits import RateLimit
-from tossup.core.sql import AnySelect, build_json_object
+from tossup.core.sql import AnySelect
+from tossup.dilemmas.cards import OPTIONS_JSON
 from tossup.models.aura import AuraEvent
 from tossup.models.chat import ChatMessage, Conversation, Membership, MembershipState, Reaction
 from tossup.models.comments import Comment, CommentLike, CommentState
@@ -25,7 +25,7 @@ from tossup.models.relationships import Block, Follow
 from tossup.models.sessions import AuthSession
 from tossup.models.users import User
 
-EXPORT_LIMIT = RateLimit("exports", parse("10/hour"))
+EXPORT_LIMIT = RateLimit("exports", limits.parse("10/hour"))
 
 
 def _select_own_rows(owner_column: Any, *extra_columns: Any) -> AnySelect:
@@ -43,14 +43,10 @@ def _select_related_users(owner_column: Any, other_user_column: Any) -> AnySelec
     return _select_own_rows(owner_column, User.handle).join(User, other_user_column == User.id)
 
 
-_OPTION = build_json_object(id=Option.id, label=Option.label, vote_count=Option.vote_count)
-_OPTIONS = select(func.json_agg(aggregate_order_by(_OPTION, col(Option.position)))).where(
-    col(Option.dilemma_id) == Dilemma.id
-)
 _VISIBLE_LABEL = case((is_dilemma_visible(Dilemma, User), Option.label))
 
 _STATEMENTS_BY_SECTION: dict[str, AnySelect] = {
-    "dilemmas": _select_own_rows(Dilemma.author_id, _OPTIONS.label("options")).where(
+    "dilemmas": _select_own_rows(Dilemma.author_id, OPTIONS_JSON).where(
         col(Dilemma.state) != DilemmaState.DELETED
     ),
     "votes": _select_own_rows(Vote.user_id, _VISIBLE_LABEL.label("option_label"))

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from limits import RateLimitItemPerHour
+import limits
 from sqlalchemy import exists, select
 from sqlalchemy.exc import IntegrityError
 
@@ -34,7 +34,7 @@ async def create_account(
     context: Context, body: OnboardingRequest, *, client_address: str
 ) -> SessionToken:
     _check_birth_date(body.birth_date, today=context.now.date())
-    quota = RateLimitItemPerHour(context.runtime.settings.signups_per_hour)
+    quota = limits.RateLimitItemPerHour(context.runtime.settings.signups_per_hour)
     await context.runtime.rate_limiter.consume(RateLimit("sign_ups", quota), client_address)
 
     user = User(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from limits import parse
+import limits
 from sqlalchemy import delete, select, update
 from sqlmodel import col
 
@@ -18,7 +18,7 @@ from tossup.core.rate_limits import RateLimit
 from tossup.models.accounts import PasswordReset
 from tossup.models.users import User
 
-PASSWORD_CHANGE_LIMIT = RateLimit("password_changes", parse("10 per 15 minutes"))
+PASSWORD_CHANGE_LIMIT = RateLimit("password_changes", limits.parse("10 per 15 minutes"))
 
 
 async def change_password(context: Context, viewer: Viewer, body: PasswordChangeRequest) -> Email:

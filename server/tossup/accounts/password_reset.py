@@ -4,7 +4,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
-from limits import parse
+import limits
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
@@ -24,8 +24,8 @@ from tossup.models.users import User
 
 CODE_LIFETIME_MINUTES = 15
 MAX_ATTEMPTS = 5
-HOURLY_CODE_LIMIT = RateLimit("reset_codes", parse("3/hour"))
-DAILY_CODE_LIMIT = RateLimit("reset_codes", parse("10/day"))
+HOURLY_CODE_LIMIT = RateLimit("reset_codes", limits.parse("3/hour"))
+DAILY_CODE_LIMIT = RateLimit("reset_codes", limits.parse("10/day"))
 
 
 async def issue_reset_code(context: Context, email: str) -> Email | None:

@@ -12,7 +12,8 @@ from tossup.access.predicates import VIEWER_ID, is_user_active, is_user_visible
 from tossup.aura.schemas import Ladder, LadderEntry, LadderPeriod
 from tossup.aura.weeks import get_week_start
 from tossup.core.context import Context
-from tossup.models.users import User
+from tossup.core.errors import UnauthenticatedError
+from tossup.models.users import User, UserStatus
 from tossup.users.summaries import build_summary_json
 
 LADDER_SIZE = 100
@@ -57,7 +58,7 @@ def _select_viewer_entry(build_score: ScoreBuilder) -> Executable:
         position.scalar_subquery().label("position"),
         build_score(User).label("aura"),
         build_summary_json(User).label("user"),
-    ).where(col(User.id) == VIEWER_ID)
+    ).where(col(User.id) == VIEWER_ID, col(User.status) != UserStatus.DELETED)
 
 
 _STATEMENTS_BY_PERIOD = {
@@ -70,7 +71,9 @@ async def get_ladder(context: Context, *, viewer_id: UUID, period: LadderPeriod)
     select_top_entries, select_viewer_entry = _STATEMENTS_BY_PERIOD[period]
     parameters = {"viewer_id": viewer_id, "week_start": get_week_start(context.now)}
     top_rows = await context.execute(select_top_entries, parameters)
-    viewer_row = (await context.execute(select_viewer_entry, parameters)).one()
+    viewer_row = (await context.execute(select_viewer_entry, parameters)).first()
+    if viewer_row is None:
+        raise UnauthenticatedError
     return Ladder(
         items=[LadderEntry.model_validate(row) for row in top_rows],
         viewer_entry=LadderEntry.model_validate(viewer_row),

@@ -1,6 +1,6 @@
 """Sign-in by email and password."""
 
-from limits import parse
+import limits
 from sqlalchemy import select
 from sqlmodel import col
 
@@ -12,7 +12,7 @@ from tossup.core.context import Context
 from tossup.core.rate_limits import RateLimit
 from tossup.models.users import User
 
-FAILED_SIGN_IN_LIMIT = RateLimit("failed_sign_ins", parse("10 per 15 minutes"))
+FAILED_SIGN_IN_LIMIT = RateLimit("failed_sign_ins", limits.parse("10 per 15 minutes"))
 
 
 async def sign_in(context: Context, *, email: str, password: str) -> SessionToken:

@@ -8,8 +8,8 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from tossup.access.predicates import VIEWER_ID, is_blocked_between, is_user_active
+from tossup.chat.errors import ConversationNotFoundError
 from tossup.core.context import Context, Transaction
-from tossup.core.errors import NotFoundError
 from tossup.core.sql import inline_constant
 from tossup.models.chat import Conversation, Membership, MembershipState
 from tossup.models.users import User, UserStatus
@@ -67,12 +67,7 @@ Access = Row[*tuple[Any, ...]]
 
 
 def build_access_parameters(viewer_id: UUID, conversation_id: UUID) -> dict[str, Any]:
-    return {VIEWER_ID.key: viewer_id, CONVERSATION_ID.key: conversation_id}
-
-
-class ConversationNotFoundError(NotFoundError):
-    def __init__(self, conversation_id: UUID) -> None:
-        super().__init__(f"The signed-in user has no conversation with the id {conversation_id}")
+    return {"viewer_id": viewer_id, CONVERSATION_ID.key: conversation_id}
 
 
 async def get_access(context: Context, *, viewer_id: UUID, conversation_id: UUID) -> Access:

@@ -3,31 +3,29 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, case, func, literal_column, select
+from sqlalchemy import ColumnElement, bindparam, case, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
-from tossup.access.predicates import NOW, VIEWER_ID, is_user_visible
+from tossup.access.predicates import VIEWER_ID, is_user_visible
 from tossup.chat.access import (
     IS_VIEWER_MEMBERSHIP,
-    ConversationNotFoundError,
     build_access_parameters,
     grants_access,
     has_state,
 )
+from tossup.chat.errors import ConversationNotFoundError
 from tossup.chat.message_json import build_message_summary_json, is_after_joining
 from tossup.chat.presence import is_shown_online
 from tossup.chat.schemas import ConversationCounts, ConversationDetail
 from tossup.core.context import Context
 from tossup.core.pagination import (
     Page,
-    build_page,
-    build_time_cursor,
+    load_newest_first_page,
     paginate_newest_first,
-    parse_time_cursor,
 )
-from tossup.core.sql import AnySelect
+from tossup.core.sql import EMPTY_JSON_ARRAY, AnySelect, inline_integer
 from tossup.models.chat import ChatMessage, Conversation, Membership, MembershipState
 from tossup.models.users import User
 from tossup.users.summaries import build_summary_json
@@ -50,7 +48,7 @@ def _build_unread_count() -> ColumnElement[int]:
             .scalar_subquery(),
         )
         .correlate(Membership)
-        .limit(literal_column(str(MAX_UNREAD_COUNT)))
+        .limit(inline_integer(MAX_UNREAD_COUNT))
         .lateral()
     )
     return select(func.count()).select_from(unread_messages).scalar_subquery()
@@ -75,7 +73,7 @@ def _build_member_columns() -> list[ColumnElement[Any]]:
         .where(is_member, is_user_visible(user))
     )
     return [
-        members.label("members"),
+        func.coalesce(members.scalar_subquery(), EMPTY_JSON_ARRAY).label("members"),
         select(func.count()).select_from(member).where(is_member).label("member_count"),
     ]
 
@@ -145,7 +143,7 @@ _SELECT_COUNTS = select(
 async def get_conversation(
     context: Context, *, viewer_id: UUID, conversation_id: UUID
 ) -> ConversationDetail:
-    parameters = build_access_parameters(viewer_id, conversation_id) | {NOW.key: context.now}
+    parameters = build_access_parameters(viewer_id, conversation_id) | {"now": context.now}
     row = (await context.execute(_SELECT_CONVERSATION, parameters)).first()
     if row is None:
         raise ConversationNotFoundError(conversation_id)
@@ -155,13 +153,16 @@ async def get_conversation(
 async def list_conversations(
     context: Context, *, viewer_id: UUID, state: MembershipState, cursor: str | None
 ) -> Page[ConversationDetail]:
-    parameters = {VIEWER_ID.key: viewer_id, NOW.key: context.now, "state": state}
-    result = await context.execute(_SELECT_PAGE, parameters | parse_time_cursor(cursor))
-    return build_page(
-        result.all(), build_item=ConversationDetail.model_validate, build_cursor=build_time_cursor
+    parameters = {"viewer_id": viewer_id, "now": context.now, "state": state}
+    return await load_newest_first_page(
+        context,
+        _SELECT_PAGE,
+        parameters,
+        cursor=cursor,
+        build_item=ConversationDetail.model_validate,
     )
 
 
 async def get_conversation_counts(context: Context, viewer_id: UUID) -> ConversationCounts:
-    result = await context.execute(_SELECT_COUNTS, {VIEWER_ID.key: viewer_id})
+    result = await context.execute(_SELECT_COUNTS, {"viewer_id": viewer_id})
     return ConversationCounts.model_validate(result.one())

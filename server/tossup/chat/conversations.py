@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from limits import parse
+import limits
 from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
-from tossup.access.predicates import VIEWER_ID, is_user_visible
+from tossup.access.predicates import is_user_visible
+from tossup.auth.deletion_lock import lock_against_deletion
 from tossup.chat.access import IS_VIEWER_MEMBERSHIP, build_access_parameters, lock_conversation
 from tossup.chat.delivery import announce_conversation_change
 from tossup.chat.groups import create_group
@@ -19,13 +20,14 @@ from tossup.core.rate_limits import RateLimit
 from tossup.models.chat import Conversation, ConversationKind, Membership, MembershipState
 from tossup.models.users import User
 
-CONVERSATION_LIMIT = RateLimit("conversations", parse("50/day"))
+CONVERSATION_LIMIT = RateLimit("conversations", limits.parse("50/day"))
 
 
 async def start_conversation(
     transaction: Transaction, *, viewer_id: UUID, body: ConversationCreate
 ) -> UUID:
     """Create a group, or open the one direct conversation with a single other member."""
+    await lock_against_deletion(transaction, viewer_id)
     member_ids = set(body.member_ids)
     if viewer_id in member_ids:
         raise create_field_error("memberIds", "contains_self", "must list only other users")
@@ -45,7 +47,7 @@ async def _open_direct_conversation(
     transaction: Transaction, viewer_id: UUID, peer_id: UUID
 ) -> UUID:
     select_peer = select(col(User.id)).where(col(User.id) == peer_id, is_user_visible(User))
-    if (await transaction.execute(select_peer, {VIEWER_ID.key: viewer_id})).first() is None:
+    if (await transaction.execute(select_peer, {"viewer_id": viewer_id})).first() is None:
         raise NotFoundError(f"No visible user has the id {peer_id}")
 
     candidate = Conversation(

@@ -10,6 +10,7 @@ from tossup.chat.delivery import announce_conversation_change
 from tossup.chat.memberships import end_memberships
 from tossup.chat.message_changes import ERASED_CONTENT
 from tossup.core.context import Transaction
+from tossup.core.sql import is_any_of
 from tossup.models.chat import (
     ChatMessage,
     Conversation,
@@ -45,7 +46,7 @@ async def erase_user_from_chats(transaction: Transaction, user_id: UUID) -> None
     # An unanswered request from the user has nothing left to accept.
     result = await transaction.execute(
         select(col(Membership.conversation_id), col(Membership.user_id)).where(
-            col(Membership.conversation_id).in_(conversation_ids),
+            is_any_of(col(Membership.conversation_id), conversation_ids),
             col(Membership.peer_id) == user_id,
             has_state(Membership, MembershipState.REQUEST),
         )

@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select, update
+from sqlalchemy import select, update
 from sqlmodel import col
 
 from tossup.access.predicates import VIEWER_ID, is_user_visible
 from tossup.chat.access import Access, lock_conversation
 from tossup.chat.delivery import announce_conversation_change
+from tossup.chat.errors import GroupFullError, MemberNotFollowedError
 from tossup.chat.memberships import (
     end_memberships,
     get_invitation_states,
@@ -16,22 +17,10 @@ from tossup.chat.memberships import (
 )
 from tossup.chat.schemas import MAX_GROUP_SIZE
 from tossup.core.context import Transaction
-from tossup.core.errors import ApiError, ForbiddenError, NotFoundError
+from tossup.core.errors import ForbiddenError, NotFoundError
 from tossup.models.chat import Conversation, ConversationKind, Membership, MembershipState
-from tossup.models.relationships import Follow
 from tossup.models.users import User
-
-
-class MemberNotFollowedError(ApiError):
-    status = 403
-    code = "member_not_followed"
-    default_message = "The owner must follow every user in memberIds"
-
-
-class GroupFullError(ApiError):
-    status = 422
-    code = "group_full"
-    default_message = f"A group has at most {MAX_GROUP_SIZE} members"
+from tossup.users.profiles import is_following
 
 
 async def create_group(
@@ -92,7 +81,7 @@ async def remove_hidden_members(
     member_ids = await list_member_ids(transaction, conversation_id)
     result = await transaction.execute(
         select(col(User.id)).where(col(User.id).in_(member_ids), ~is_user_visible(User)),
-        {VIEWER_ID.key: viewer_id},
+        {"viewer_id": viewer_id},
     )
     await end_memberships(transaction, conversation_id, list(result.scalars()))
     await announce_conversation_change(transaction, conversation_id)
@@ -113,14 +102,11 @@ async def _get_invitable_states(
     transaction: Transaction, owner_id: UUID, invitee_ids: set[UUID]
 ) -> dict[UUID, MembershipState]:
     """Return the initial state of each invitee, all of whom the owner must see and follow."""
-    is_followed = exists().where(
-        col(Follow.follower_id) == VIEWER_ID, col(Follow.followee_id) == col(User.id)
-    )
     result = await transaction.execute(
-        select(is_followed)
+        select(is_following(VIEWER_ID, col(User.id)))
         .select_from(User)
         .where(col(User.id).in_(invitee_ids), is_user_visible(User)),
-        {VIEWER_ID.key: owner_id},
+        {"viewer_id": owner_id},
     )
     follow_flags = list(result.scalars())
     if len(follow_flags) < len(invitee_ids):

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, case, exists, select, update
+from sqlalchemy import ColumnElement, case, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
@@ -15,18 +15,15 @@ from tossup.core.context import Transaction
 from tossup.core.sql import inline_constant
 from tossup.models.chat import Conversation, Membership, MembershipState
 from tossup.models.notifications import NotificationKind
-from tossup.models.relationships import Follow
 from tossup.models.users import User
 from tossup.notifications.service import delete_group
+from tossup.users.profiles import is_following
 
 
 def build_invitation_state(invitee_id: Any) -> ColumnElement[str]:
     """A conversation from the viewer is a request, unless the invitee follows the viewer."""
-    is_following = exists().where(
-        col(Follow.follower_id) == invitee_id, col(Follow.followee_id) == VIEWER_ID
-    )
     return case(
-        (is_following.correlate_except(Follow), inline_constant(MembershipState.ACTIVE)),
+        (is_following(invitee_id, VIEWER_ID), inline_constant(MembershipState.ACTIVE)),
         else_=inline_constant(MembershipState.REQUEST),
     )
 
@@ -38,7 +35,7 @@ async def get_invitation_states(
         select(col(User.id), build_invitation_state(col(User.id))).where(
             col(User.id).in_(invitee_ids)
         ),
-        {VIEWER_ID.key: inviter_id},
+        {"viewer_id": inviter_id},
     )
     return {user_id: MembershipState(state) for user_id, state in result}
 

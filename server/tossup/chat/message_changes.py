@@ -9,8 +9,9 @@ from sqlmodel import col
 
 from tossup.chat.access import get_access
 from tossup.chat.delivery import emit_message
+from tossup.chat.errors import MessageNotFoundError
 from tossup.chat.events import MESSAGE_DELETED, MESSAGE_RESTORED, REACTION_CHANGED
-from tossup.chat.message_queries import MessageNotFoundError, get_message, get_readable_message
+from tossup.chat.message_queries import get_message, get_readable_message
 from tossup.chat.schemas import Message, MessageStatus
 from tossup.core.context import Context, Transaction
 from tossup.core.errors import ForbiddenError

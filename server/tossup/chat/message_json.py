@@ -9,21 +9,20 @@ from sqlmodel import col
 
 from tossup.chat.access import is_visible_to_member
 from tossup.chat.schemas import MessageStatus
-from tossup.core.sql import build_json_object, inline_constant
+from tossup.core.sql import EMPTY_JSON_ARRAY, build_json_object, inline_constant, inline_integer
 from tossup.media.queries import build_single_media_json
 from tossup.models.chat import ChatMessage, Membership, Reaction
 from tossup.models.users import User, UserStatus
 from tossup.users.summaries import build_summary_json
 
 _EMPTY_TEXT: ColumnElement[str] = literal_column("''")
-EMPTY_JSON_ARRAY: ColumnElement[Any] = literal_column("'[]'::json")
 
 
 def is_after_joining(message: type[ChatMessage]) -> ColumnElement[bool]:
     return col(message.sequence) > col(Membership.joined_sequence)
 
 
-def build_status_column(message: type[ChatMessage], sender: type[User]) -> ColumnElement[str]:
+def _build_status_column(message: type[ChatMessage], sender: type[User]) -> ColumnElement[str]:
     unavailable = inline_constant(MessageStatus.UNAVAILABLE)
     deleted = inline_constant(MessageStatus.DELETED)
     return case(
@@ -53,12 +52,12 @@ def _build_json(message: type[ChatMessage], *, has_details: bool) -> ColumnEleme
     # OFFSET 0 stops PostgreSQL from inlining the subquery and evaluating `status` once per use.
     view = (
         select(
-            build_status_column(message, sender).label("status"),
+            _build_status_column(message, sender).label("status"),
             case((col(sender.handle).is_not(None), build_summary_json(sender))).label("sender"),
         )
         .where(col(sender.id) == col(message.sender_id))
         .correlate(message, Membership)
-        .offset(literal_column("0"))
+        .offset(inline_integer(0))
         .lateral()
     )
     is_available = view.c.status != inline_constant(MessageStatus.UNAVAILABLE)

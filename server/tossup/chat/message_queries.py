@@ -1,10 +1,10 @@
 """Reading of messages: one, a page, or those that changed."""
 
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
-from pydantic import Field, TypeAdapter
-from sqlalchemy import Integer, Uuid, bindparam, literal_column, select
+from pydantic import TypeAdapter
+from sqlalchemy import Integer, Uuid, bindparam, select
 from sqlmodel import col
 
 from tossup.access.predicates import VIEWER_ID
@@ -14,12 +14,20 @@ from tossup.chat.access import (
     get_access,
     grants_access,
 )
+from tossup.chat.errors import MessageNotFoundError
 from tossup.chat.message_json import build_message_json, is_after_joining
-from tossup.chat.schemas import Counter, Message, MessageChanges, MessagePage, MessageStatus
+from tossup.chat.schemas import (
+    Counter,
+    Message,
+    MessageChanges,
+    MessagePage,
+    MessageRange,
+    MessageStatus,
+)
 from tossup.core.context import Context
-from tossup.core.errors import NotFoundError, create_field_error
-from tossup.core.pagination import PAGE_SIZE, CursorCodec
-from tossup.core.schemas import Schema
+from tossup.core.errors import create_field_error
+from tossup.core.pagination import CursorCodec
+from tossup.core.sql import inline_integer
 from tossup.models.chat import ChatMessage, Membership
 
 MAX_CHANGE_COUNT = 100
@@ -52,28 +60,13 @@ _SELECT_CHANGES = (
         IS_VIEWER_MEMBERSHIP, col(ChatMessage.version) > bindparam("after_version", type_=Integer)
     )
     .order_by(col(ChatMessage.version))
-    .limit(literal_column(str(MAX_CHANGE_COUNT + 1)))
+    .limit(inline_integer(MAX_CHANGE_COUNT + 1))
 )
-
-
-class MessageRange(Schema):
-    """At most one of `cursor`, `before`, `after` and `around`. Without any: the newest messages."""
-
-    cursor: Annotated[str, Field(max_length=500)] | None = None
-    before: Counter | None = None
-    after: Counter | None = None
-    around: Counter | None = None
-    limit: Annotated[int, Field(ge=1, le=100)] = PAGE_SIZE
-
-
-class MessageNotFoundError(NotFoundError):
-    def __init__(self, message_id: UUID) -> None:
-        super().__init__(f"The signed-in user cannot read a message with the id {message_id}")
 
 
 async def get_message(context: Context, *, viewer_id: UUID, message_id: UUID) -> Message:
     """Return the message, or its placeholder."""
-    parameters = {VIEWER_ID.key: viewer_id, MESSAGE_ID.key: message_id}
+    parameters = {"viewer_id": viewer_id, MESSAGE_ID.key: message_id}
     message: Any = (await context.execute(_SELECT_MESSAGE, parameters)).scalar()
     if message is None:
         raise MessageNotFoundError(message_id)

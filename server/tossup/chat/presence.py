@@ -5,9 +5,7 @@ from functools import partial
 from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
-    Uuid,
     and_,
     any_,
     bindparam,
@@ -29,6 +27,7 @@ from tossup.chat.events import (
     PresenceChange,
 )
 from tossup.core.context import Context, Transaction
+from tossup.models.base import UUID_ARRAY
 from tossup.models.chat import Membership, MembershipState, Presence
 from tossup.models.sessions import AuthSession
 from tossup.models.users import User
@@ -57,7 +56,7 @@ _SELECT_OBSERVERS = (
     .join(Membership, col(Membership.conversation_id) == col(_subject_membership.conversation_id))
     .join(_observer, col(_observer.id) == col(Membership.user_id))
     .where(
-        col(_subject.id) == any_(bindparam("subject_ids", type_=ARRAY(Uuid))),
+        col(_subject.id) == any_(bindparam("subject_ids", type_=UUID_ARRAY)),
         col(_subject.show_online) == bindparam("show_online"),
         has_state(_subject_membership, MembershipState.ACTIVE),
         col(Membership.last_activity_at).is_not(None),
@@ -93,7 +92,7 @@ async def _emit_presence(
 
 
 async def record_presence(context: Context, user_id: UUID) -> None:
-    parameters = {VIEWER_ID.key: user_id, NOW.key: context.now}
+    parameters = {"viewer_id": user_id, "now": context.now}
     was_online = (await context.execute(_REFRESH_PRESENCE, parameters)).rowcount > 0
     if not was_online:
         await context.execute(_INSERT_PRESENCE, parameters)
@@ -103,7 +102,7 @@ async def record_presence(context: Context, user_id: UUID) -> None:
 async def expire_presences(context: Context) -> None:
     result = await context.execute(
         delete(Presence).where(~_IS_RECENT).returning(col(Presence.user_id)),
-        {NOW.key: context.now},
+        {"now": context.now},
     )
     await _emit_presence(context, list(result.scalars()), online=False)
 
@@ -115,7 +114,7 @@ async def announce_presence_setting(transaction: Transaction, user_id: UUID) -> 
         select(col(User.show_online))
         .join_from(User, Presence)
         .where(col(User.id) == user_id, _IS_RECENT),
-        {NOW.key: transaction.now},
+        {"now": transaction.now},
     )
     show_online: bool | None = result.scalar()
     if show_online is not None:

@@ -5,7 +5,6 @@ from fastapi import APIRouter, Path, Query
 
 from tossup.auth.dependencies import ViewerDep
 from tossup.chat import activity, conversation_queries, conversations, groups, message_queries
-from tossup.chat.message_queries import MessageRange
 from tossup.chat.schemas import (
     ConversationCounts,
     ConversationCreate,
@@ -15,15 +14,15 @@ from tossup.chat.schemas import (
     MembersAdd,
     MessageChanges,
     MessagePage,
+    MessageRange,
     ReadPositionUpdate,
 )
 from tossup.core.context import ContextDep
 from tossup.core.pagination import CursorQuery, Page
+from tossup.core.schemas import PathId
 from tossup.models.chat import MembershipState
 
 router = APIRouter(prefix="/conversations", tags=["chat"])
-
-ConversationId = Annotated[UUID, Path(alias="id")]
 
 
 @router.get("", operation_id="listConversations")
@@ -57,7 +56,7 @@ async def get_conversation_counts(viewer: ViewerDep, context: ContextDep) -> Con
 
 @router.get("/{id}", operation_id="getConversation")
 async def get_conversation(
-    conversation_id: ConversationId, viewer: ViewerDep, context: ContextDep
+    conversation_id: PathId, viewer: ViewerDep, context: ContextDep
 ) -> ConversationDetail:
     return await conversation_queries.get_conversation(
         context, viewer_id=viewer.id, conversation_id=conversation_id
@@ -66,7 +65,7 @@ async def get_conversation(
 
 @router.patch("/{id}", operation_id="renameGroup")
 async def rename_group(
-    conversation_id: ConversationId,
+    conversation_id: PathId,
     body: ConversationUpdate,
     viewer: ViewerDep,
     context: ContextDep,
@@ -80,7 +79,7 @@ async def rename_group(
 
 @router.delete("/{id}", operation_id="leaveConversation", status_code=204)
 async def leave_conversation(
-    conversation_id: ConversationId, viewer: ViewerDep, context: ContextDep
+    conversation_id: PathId, viewer: ViewerDep, context: ContextDep
 ) -> None:
     """Leave a group, or delete a request or direct conversation for the signed-in user alone."""
     async with context.begin() as transaction:
@@ -91,7 +90,7 @@ async def leave_conversation(
 
 @router.post("/{id}/accept", operation_id="acceptRequest")
 async def accept_request(
-    conversation_id: ConversationId, viewer: ViewerDep, context: ContextDep
+    conversation_id: PathId, viewer: ViewerDep, context: ContextDep
 ) -> ConversationDetail:
     async with context.begin() as transaction:
         await conversations.accept_request(
@@ -102,7 +101,7 @@ async def accept_request(
 
 @router.put("/{id}/read", operation_id="markConversationRead", status_code=204)
 async def mark_conversation_read(
-    conversation_id: ConversationId,
+    conversation_id: PathId,
     body: ReadPositionUpdate,
     viewer: ViewerDep,
     context: ContextDep,
@@ -114,7 +113,7 @@ async def mark_conversation_read(
 
 @router.post("/{id}/members", operation_id="addMembers")
 async def add_members(
-    conversation_id: ConversationId, body: MembersAdd, viewer: ViewerDep, context: ContextDep
+    conversation_id: PathId, body: MembersAdd, viewer: ViewerDep, context: ContextDep
 ) -> ConversationDetail:
     async with context.begin() as transaction:
         await groups.add_members(
@@ -128,7 +127,7 @@ async def add_members(
 
 @router.delete("/{id}/members/{userId}", operation_id="removeMember", status_code=204)
 async def remove_member(
-    conversation_id: ConversationId,
+    conversation_id: PathId,
     member_id: Annotated[UUID, Path(alias="userId")],
     viewer: ViewerDep,
     context: ContextDep,
@@ -141,7 +140,7 @@ async def remove_member(
 
 @router.delete("/{id}/hidden-members", operation_id="removeHiddenMembers", status_code=204)
 async def remove_hidden_members(
-    conversation_id: ConversationId, viewer: ViewerDep, context: ContextDep
+    conversation_id: PathId, viewer: ViewerDep, context: ContextDep
 ) -> None:
     """Remove the members whom `members` leaves out because of a block or suspension."""
     async with context.begin() as transaction:
@@ -152,7 +151,7 @@ async def remove_hidden_members(
 
 @router.get("/{id}/messages", operation_id="listMessages")
 async def list_messages(
-    conversation_id: ConversationId,
+    conversation_id: PathId,
     message_range: Annotated[MessageRange, Query()],
     viewer: ViewerDep,
     context: ContextDep,
@@ -165,7 +164,7 @@ async def list_messages(
 
 @router.get("/{id}/message-changes", operation_id="listMessageChanges")
 async def list_message_changes(
-    conversation_id: ConversationId,
+    conversation_id: PathId,
     after_version: Annotated[Counter, Query(alias="afterVersion")],
     viewer: ViewerDep,
     context: ContextDep,

@@ -7,7 +7,7 @@ import regex
 from pydantic import AfterValidator, Field
 from pydantic_core import PydanticCustomError
 
-from tossup.core.pagination import Page
+from tossup.core.pagination import PAGE_SIZE, Page
 from tossup.core.schemas import AS_LINE, AS_TEXT, Schema
 from tossup.media.schemas import MediaItem
 from tossup.models.chat import ConversationKind, MembershipState
@@ -69,6 +69,16 @@ class Message(MessageSummary):
     share_id: UUID | None = Field(description="The sender's share link of `dilemmaId`.")
     quote: MessageSummary | None
     reactions: list[MessageReaction]
+
+
+class MessageRange(Schema):
+    """At most one of `cursor`, `before`, `after` and `around`. Without any: the newest messages."""
+
+    cursor: Annotated[str, Field(max_length=500)] | None = None
+    before: Counter | None = None
+    after: Counter | None = None
+    around: Counter | None = None
+    limit: Annotated[int, Field(ge=1, le=100)] = PAGE_SIZE
 
 
 class MessagePage(Page[Message]):

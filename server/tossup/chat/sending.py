@@ -5,7 +5,7 @@ from functools import partial
 from typing import Any
 from uuid import UUID, uuid4
 
-from limits import parse
+import limits
 from sqlalchemy import String, Uuid, and_, bindparam, case, literal_column, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
@@ -17,20 +17,20 @@ from tossup.chat.access import (
     IS_VIEWER_MEMBERSHIP,
     LOCK_ACCESS,
     Access,
-    ConversationNotFoundError,
     build_access_parameters,
     has_state,
 )
 from tossup.chat.delivery import announce_conversation_change, emit_message
+from tossup.chat.errors import ConversationNotFoundError, RecipientDeletedError
 from tossup.chat.events import MESSAGE_NEW
 from tossup.chat.memberships import build_invitation_state
 from tossup.chat.message_json import is_after_joining
 from tossup.chat.message_queries import MESSAGE_ID, get_message
 from tossup.chat.schemas import Message, MessageSend
 from tossup.core.context import Context, Transaction
-from tossup.core.errors import ApiError, create_field_error
+from tossup.core.errors import create_field_error
 from tossup.core.rate_limits import RateLimit
-from tossup.core.sql import inline_constant
+from tossup.core.sql import inline_constant, inline_integer
 from tossup.dilemmas.share_links import get_or_create_share_link
 from tossup.media.attachments import attach_to_message
 from tossup.models.chat import ChatMessage, Conversation, Membership, MembershipState
@@ -38,16 +38,10 @@ from tossup.models.notifications import NotificationKind
 from tossup.models.users import User, UserStatus
 from tossup.notifications.service import notify_users
 
-MESSAGE_LIMIT = RateLimit("messages", parse("60/minute"))
+MESSAGE_LIMIT = RateLimit("messages", limits.parse("60/minute"))
 
 
-class RecipientDeletedError(ApiError):
-    status = 403
-    code = "recipient_deleted"
-    default_message = "The other user of this conversation has deleted their account"
-
-
-_ONE: Any = literal_column("1")
+_ONE = inline_integer(1)
 _IDEMPOTENCY_KEY = bindparam("message_key", type_=Uuid)
 _QUOTED_ID = bindparam("message_quoted_id", type_=Uuid)
 

@@ -9,9 +9,9 @@ from sqlalchemy import update
 from sqlmodel import col
 
 from tossup.aura.ledger import AuraAward
-from tossup.comments.locks import is_any_of
 from tossup.comments.ranking import REPLY_WEIGHT, change_scores
 from tossup.core.context import Transaction
+from tossup.core.sql import is_any_of
 from tossup.models.aura import AuraKind
 from tossup.models.dilemmas import Dilemma
 

@@ -8,9 +8,10 @@ from sqlmodel import col
 from tossup.access.predicates import is_comment_published
 from tossup.aura.ledger import reverse_aura
 from tossup.comments.likes import remove_likes
-from tossup.comments.locks import is_any_of, lock_dilemmas_of_comments
+from tossup.comments.locks import lock_dilemmas_of_comments
 from tossup.comments.removal import erase_comments
 from tossup.core.context import Transaction
+from tossup.core.sql import is_any_of
 from tossup.models.comments import Comment, CommentLike
 from tossup.relationships.erasure import erase_relationships
 

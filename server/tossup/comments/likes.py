@@ -9,10 +9,11 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from tossup.aura.ledger import AuraAward, award_aura, reverse_aura
-from tossup.comments.locks import is_any_of, lock_dilemmas_of_comments
+from tossup.comments.locks import lock_dilemmas_of_comments
 from tossup.comments.ranking import LIKE_WEIGHT, change_scores
 from tossup.comments.visibility import get_visible_comment
 from tossup.core.context import Transaction
+from tossup.core.sql import is_any_of
 from tossup.models.aura import AuraKind
 from tossup.models.comments import Comment, CommentLike
 from tossup.models.notifications import NotificationKind

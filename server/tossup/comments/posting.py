@@ -11,7 +11,6 @@ from sqlmodel import col
 from tossup.aura.ledger import award_aura
 from tossup.auth.deletion_lock import lock_against_deletion
 from tossup.comments.counters import build_comment_award, update_counters
-from tossup.comments.locks import lock_visible_dilemma
 from tossup.comments.mentions import resolve_mentions, starts_with_mention
 from tossup.comments.notifications import notify_about_comment
 from tossup.comments.ranking import calculate_initial_sort_key
@@ -20,6 +19,7 @@ from tossup.comments.visibility import get_visible_comment
 from tossup.core.context import Transaction
 from tossup.core.errors import NotFoundError, create_field_error
 from tossup.core.rate_limits import RateLimit
+from tossup.dilemmas.visibility import lock_visible_dilemma
 from tossup.models.comments import Comment
 
 COMMENT_LIMIT = RateLimit("comments", limits.parse("200/day"))

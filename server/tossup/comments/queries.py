@@ -9,12 +9,10 @@ from uuid import UUID
 from pydantic import AwareDatetime, TypeAdapter
 from sqlalchemy import (
     DateTime,
-    Integer,
     Uuid,
     any_,
     bindparam,
     func,
-    literal_column,
     select,
     true,
     tuple_,
@@ -29,13 +27,13 @@ from tossup.comments.visibility import (
     IS_LISTED,
     IS_READABLE,
     REPLY_COUNT,
-    check_dilemma_visible,
     get_accessible_comment,
 )
 from tossup.core.context import Context
 from tossup.core.errors import NotFoundError
 from tossup.core.pagination import PAGE_SIZE, CursorCodec, Page, build_page
-from tossup.core.sql import AnySelect
+from tossup.core.sql import AnySelect, inline_integer
+from tossup.dilemmas.visibility import check_dilemma_visible
 from tossup.models.base import UUID_ARRAY
 from tossup.models.comments import Comment, CommentLike, CommentState
 from tossup.models.users import User
@@ -84,7 +82,7 @@ def _select_replies(parent_id: Any, row_count: int) -> AnySelect:
     return (
         _SELECT_COMMENTS.where(col(Comment.parent_id) == parent_id, IS_LISTED)
         .order_by(col(Comment.created_at), col(Comment.id))
-        .limit(literal_column(str(row_count), Integer))
+        .limit(inline_integer(row_count))
     )
 
 

@@ -19,7 +19,6 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import (
     BigInteger,
     DateTime,
-    Integer,
     Subquery,
     Uuid,
     bindparam,
@@ -27,7 +26,6 @@ from sqlalchemy import (
     func,
     insert,
     literal,
-    literal_column,
     select,
     tuple_,
     union_all,
@@ -35,11 +33,10 @@ from sqlalchemy import (
 )
 from sqlmodel import col
 
-from tossup.comments.locks import is_any_of
 from tossup.comments.visibility import IS_THREAD_LISTED
 from tossup.core.context import Transaction
 from tossup.core.pagination import PAGE_SIZE, CursorCodec
-from tossup.core.sql import AnySelect
+from tossup.core.sql import AnySelect, inline_integer, is_any_of
 from tossup.models.comments import Comment, CommentScoreChange
 from tossup.models.users import User
 
@@ -94,7 +91,7 @@ def _select_after_cursor(sort_key: Any) -> AnySelect:
             col(Comment.parent_id).is_(None), tuple_(*key_columns) < cursor_key, IS_THREAD_LISTED
         )
         .order_by(*(column.desc() for column in key_columns))
-        .limit(literal_column(str(PAGE_SIZE + 1), Integer))
+        .limit(inline_integer(PAGE_SIZE + 1))
     )
 
 
@@ -133,7 +130,7 @@ def select_ranked_page() -> Subquery:
             candidates.c.created_at.desc(),
             candidates.c.id.desc(),
         )
-        .limit(literal_column(str(PAGE_SIZE + 1), Integer))
+        .limit(inline_integer(PAGE_SIZE + 1))
         .subquery("page")
     )
 

@@ -8,10 +8,11 @@ from sqlmodel import col
 
 from tossup.aura.ledger import AuraAward, reverse_aura
 from tossup.comments.counters import build_comment_award, update_counters
-from tossup.comments.locks import is_any_of, lock_dilemmas_of_comments
+from tossup.comments.locks import lock_dilemmas_of_comments
 from tossup.comments.visibility import get_visible_comment
 from tossup.core.context import Transaction
 from tossup.core.errors import ForbiddenError
+from tossup.core.sql import is_any_of
 from tossup.models.comments import Comment, CommentState
 from tossup.models.dilemmas import Dilemma
 
@@ -65,19 +66,12 @@ async def erase_comments(transaction: Transaction, comment_ids: Sequence[UUID]) 
     ]
 
 
-async def hide_comment(transaction: Transaction, comment_id: UUID) -> None:
-    """Does nothing unless the comment is visible."""
-    await _change_state(transaction, comment_id, CommentState.VISIBLE, CommentState.HIDDEN)
-
-
-async def restore_comment(transaction: Transaction, comment_id: UUID) -> None:
-    """Does nothing unless the comment is hidden."""
-    await _change_state(transaction, comment_id, CommentState.HIDDEN, CommentState.VISIBLE)
-
-
-async def _change_state(
-    transaction: Transaction, comment_id: UUID, old_state: CommentState, new_state: CommentState
+async def set_comment_hidden(
+    transaction: Transaction, comment_id: UUID, *, is_hidden: bool
 ) -> None:
+    """Hide or restore a comment. A deleted comment stays as it is."""
+    old_state = CommentState.VISIBLE if is_hidden else CommentState.HIDDEN
+    new_state = CommentState.HIDDEN if is_hidden else CommentState.VISIBLE
     await lock_dilemmas_of_comments(transaction, comment_id)
     result = await transaction.execute(
         update(Comment)
@@ -85,5 +79,4 @@ async def _change_state(
         .values(state=new_state)
         .returning(*_COUNTED_COLUMNS)
     )
-    delta = 1 if new_state is CommentState.VISIBLE else -1
-    await update_counters(transaction, result.all(), delta=delta)
+    await update_counters(transaction, result.all(), delta=-1 if is_hidden else 1)

@@ -5,12 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Integer,
     Select,
     and_,
     bindparam,
     func,
-    literal_column,
     or_,
     select,
     true,
@@ -27,7 +25,7 @@ from tossup.access.predicates import (
 from tossup.comments.schemas import MAX_REPLY_COUNT
 from tossup.core.context import Context
 from tossup.core.errors import NotFoundError
-from tossup.core.sql import AnySelect, inline_constant
+from tossup.core.sql import AnySelect, inline_constant, inline_integer
 from tossup.models.comments import Comment, CommentState
 from tossup.models.dilemmas import Dilemma
 from tossup.models.users import User
@@ -53,7 +51,7 @@ def _select_listed_replies(row_count: int) -> Select[bool]:
         .join_from(reply, reply_author, col(reply_author.id) == col(reply.author_id))
         .where(col(reply.parent_id) == col(Comment.id), _is_listed(reply, reply_author))
         .correlate(Comment)
-        .limit(literal_column(str(row_count), Integer))
+        .limit(inline_integer(row_count))
     )
 
 
@@ -79,11 +77,6 @@ _DILEMMA_AUTHOR = aliased(User)
 _PARENT = aliased(Comment)
 _THREAD_AUTHOR_ID = func.coalesce(col(_PARENT.author_id), col(Comment.author_id))
 
-SELECT_VISIBLE_DILEMMA = (
-    select(col(Dilemma.id), col(Dilemma.author_id), col(Dilemma.visibility))
-    .join_from(Dilemma, User, col(User.id) == col(Dilemma.author_id))
-    .where(col(Dilemma.id) == bindparam("dilemma_id"), is_dilemma_visible(Dilemma, User))
-)
 
 _SELECT_ACCESSIBLE_COMMENT: AnySelect = (
     select(
@@ -108,12 +101,6 @@ _SELECT_ACCESSIBLE_COMMENT: AnySelect = (
         ~is_blocked_for_viewer(_THREAD_AUTHOR_ID),
     )
 )
-
-
-async def check_dilemma_visible(context: Context, *, viewer_id: UUID, dilemma_id: UUID) -> None:
-    parameters = {"viewer_id": viewer_id, "dilemma_id": dilemma_id}
-    if (await context.execute(SELECT_VISIBLE_DILEMMA, parameters)).first() is None:
-        raise NotFoundError
 
 
 async def get_accessible_comment(context: Context, *, viewer_id: UUID, comment_id: UUID) -> Any:

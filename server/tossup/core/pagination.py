@@ -5,18 +5,19 @@ A list statement orders by a unique key, keeps the rows after the cursor's key, 
 """
 
 import base64
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from datetime import UTC, datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Query
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import DateTime, Row, Uuid, bindparam, literal_column, tuple_
+from sqlalchemy import DateTime, Row, Uuid, bindparam, tuple_
 
+from tossup.core.context import Context
 from tossup.core.errors import create_field_error
 from tossup.core.schemas import Schema
-from tossup.core.sql import AnySelect
+from tossup.core.sql import AnySelect, inline_integer
 
 PAGE_SIZE = 20
 
@@ -69,11 +70,7 @@ _FIRST_PAGE_KEY = (datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
 
 
 def paginate_newest_first(statement: AnySelect, time_column: Any, id_column: Any) -> AnySelect:
-    """Page `statement` by descending time and id.
-
-    Execute the result with `parse_time_cursor`'s parameters, and pass `build_time_cursor` to
-    `build_page`.
-    """
+    """Page `statement` by descending time and id, for `load_newest_first_page`."""
     cursor_key = tuple_(
         bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
     )
@@ -81,14 +78,25 @@ def paginate_newest_first(statement: AnySelect, time_column: Any, id_column: Any
         statement.add_columns(time_column.label("page_time"), id_column.label("page_id"))
         .where(tuple_(time_column, id_column) < cursor_key)
         .order_by(time_column.desc(), id_column.desc())
-        .limit(literal_column(str(PAGE_SIZE + 1)))
+        .limit(inline_integer(PAGE_SIZE + 1))
     )
 
 
-def parse_time_cursor(cursor: str | None) -> dict[str, Any]:
+async def load_newest_first_page(
+    context: Context,
+    statement: AnySelect,
+    parameters: Mapping[str, Any],
+    *,
+    cursor: str | None,
+    build_item: Callable[[Any], ItemT],
+) -> Page[ItemT]:
+    """Execute a statement of `paginate_newest_first`."""
     cursor_time, cursor_id = _TIME_CURSOR.decode(cursor) if cursor else _FIRST_PAGE_KEY
-    return {"cursor_time": cursor_time, "cursor_id": cursor_id}
-
-
-def build_time_cursor(row: Any) -> str:
-    return _TIME_CURSOR.encode((row.page_time, row.page_id))
+    result = await context.execute(
+        statement, {**parameters, "cursor_time": cursor_time, "cursor_id": cursor_id}
+    )
+    return build_page(
+        result.all(),
+        build_item=build_item,
+        build_cursor=lambda row: _TIME_CURSOR.encode((row.page_time, row.page_id)),
+    )

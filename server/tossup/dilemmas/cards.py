@@ -1,22 +1,21 @@
 """The one statement shape through which every route reads dilemmas for a viewer."""
 
-from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, bindparam, case, func, null, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, case, func, null, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from tossup.access.predicates import NOW, VIEWER_ID, is_dilemma_visible
 from tossup.core.context import Context
-from tossup.core.errors import ForbiddenError, NotFoundError
+from tossup.core.errors import ForbiddenError
 from tossup.core.sql import build_json_object, inline_constant
+from tossup.dilemmas.errors import DilemmaNotFoundError
 from tossup.dilemmas.results import build_results, parse_option_counts
 from tossup.dilemmas.schemas import DilemmaCard
 from tossup.media.queries import build_dilemma_media_json
-from tossup.models.base import UUID_ARRAY
 from tossup.models.dilemmas import Dilemma, DilemmaState, Option, Save, Vote
 from tossup.models.users import User
 from tossup.users.summaries import build_summary_json
@@ -90,9 +89,6 @@ SELECT_CARDS = select(
 """Takes the parameters `viewer_id` and `now`, and has no visibility condition."""
 
 _SELECT_READABLE_CARD = SELECT_CARDS.where(HAS_DILEMMA_ID, IS_READABLE)
-_SELECT_READABLE_CARDS = SELECT_CARDS.where(
-    col(Dilemma.id) == any_(bindparam("dilemma_ids", type_=UUID_ARRAY)), IS_READABLE
-)
 
 
 def may_see_results(state: str, viewer: Any) -> bool:
@@ -112,7 +108,7 @@ async def get_card(context: Context, *, viewer_id: UUID, dilemma_id: UUID) -> Di
     parameters = {"viewer_id": viewer_id, "now": context.now, "target_dilemma_id": dilemma_id}
     row = (await context.execute(_SELECT_READABLE_CARD, parameters)).first()
     if row is None:
-        raise create_not_found_error(dilemma_id)
+        raise DilemmaNotFoundError(dilemma_id)
     return build_card(row)
 
 
@@ -121,32 +117,3 @@ async def get_own_card(context: Context, *, viewer_id: UUID, dilemma_id: UUID) -
     if card.author.id != viewer_id:
         raise ForbiddenError("Only the author of the dilemma may perform this action")
     return card
-
-
-async def load_cards(
-    context: Context, *, viewer_id: UUID, dilemma_ids: Iterable[UUID]
-) -> dict[UUID, DilemmaCard]:
-    """Load the dilemmas that the viewer may read, by id, with at most one query."""
-    unique_ids = list(set(dilemma_ids))
-    if not unique_ids:
-        return {}
-    parameters = {"viewer_id": viewer_id, "now": context.now, "dilemma_ids": unique_ids}
-    result = await context.execute(_SELECT_READABLE_CARDS, parameters)
-    return {row.id: build_card(row) for row in result}
-
-
-_SELECT_IS_VISIBLE = (
-    select(col(Dilemma.id))
-    .join(User, col(User.id) == Dilemma.author_id)
-    .where(HAS_DILEMMA_ID, is_dilemma_visible(Dilemma, User))
-)
-
-
-async def require_visible_dilemma(context: Context, *, viewer_id: UUID, dilemma_id: UUID) -> None:
-    parameters = {"viewer_id": viewer_id, "target_dilemma_id": dilemma_id}
-    if (await context.execute(_SELECT_IS_VISIBLE, parameters)).first() is None:
-        raise create_not_found_error(dilemma_id)
-
-
-def create_not_found_error(dilemma_id: UUID) -> NotFoundError:
-    return NotFoundError(f"No visible dilemma has the id {dilemma_id}")

@@ -7,8 +7,12 @@ from sqlmodel import col
 
 from tossup.access.predicates import NOW, is_dilemma_published
 from tossup.core.context import Context
-from tossup.dilemmas.cards import IS_DUE, create_not_found_error, get_own_card, has_state
-from tossup.dilemmas.errors import VotingOpenError, create_unknown_option_error
+from tossup.dilemmas.cards import IS_DUE, get_own_card, has_state
+from tossup.dilemmas.errors import (
+    DilemmaNotFoundError,
+    VotingOpenError,
+    create_unknown_option_error,
+)
 from tossup.dilemmas.fan_out import schedule_fan_outs, start_pending_fan_outs
 from tossup.dilemmas.schemas import DilemmaCard, OutcomeUpdate
 from tossup.models.dilemmas import Dilemma, DilemmaState
@@ -85,5 +89,5 @@ async def _get_own_published_card(
 ) -> DilemmaCard:
     card = await get_own_card(context, viewer_id=viewer_id, dilemma_id=dilemma_id)
     if card.state is DilemmaState.HIDDEN:
-        raise create_not_found_error(dilemma_id)
+        raise DilemmaNotFoundError(dilemma_id)
     return card

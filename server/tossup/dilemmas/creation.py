@@ -43,19 +43,18 @@ async def create_dilemma(context: Context, *, author_id: UUID, body: DilemmaCrea
         created_at=context.now,
         closes_at=context.now + timedelta(hours=body.duration_hours),
     )
+    parameters = {
+        "viewer_id": author_id,
+        "now": context.now,
+        "idempotency_key": body.idempotency_key,
+    }
     async with context.begin() as transaction:
         await lock_against_deletion(transaction, author_id)
         if (await transaction.execute(_INSERT_DILEMMA, dilemma.model_dump())).first():
             await _attach_media(transaction, dilemma, body)
             await _insert_options_and_tags(transaction, dilemma, body)
             await context.runtime.rate_limiter.consume(DILEMMA_LIMIT, author_id)
-
-    parameters = {
-        "viewer_id": author_id,
-        "now": context.now,
-        "idempotency_key": body.idempotency_key,
-    }
-    return build_card((await context.execute(_SELECT_CARD_BY_KEY, parameters)).one())
+        return build_card((await transaction.execute(_SELECT_CARD_BY_KEY, parameters)).one())
 
 
 async def _attach_media(transaction: Transaction, dilemma: Dilemma, body: DilemmaCreate) -> None:

@@ -1,6 +1,11 @@
 from uuid import UUID
 
-from tossup.core.errors import ApiError, ValidationFailedError, create_field_error
+from tossup.core.errors import ApiError, NotFoundError, ValidationFailedError, create_field_error
+
+
+class DilemmaNotFoundError(NotFoundError):
+    def __init__(self, dilemma_id: UUID) -> None:
+        super().__init__(f"No visible dilemma has the id {dilemma_id}")
 
 
 class VotingEndedError(ApiError):

@@ -4,12 +4,13 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, literal_column, select, union, update
+from sqlalchemy import Select, bindparam, select, union, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from tossup.access.predicates import is_dilemma_published, is_user_active
 from tossup.core.context import Context, Transaction
+from tossup.core.sql import inline_integer
 from tossup.dilemmas.cards import OPTIONS_JSON
 from tossup.dilemmas.results import find_leading_options, parse_option_counts
 from tossup.models.dilemmas import Dilemma, FanOut, Save, Vote
@@ -35,7 +36,7 @@ _LOCK_NEXT_FAN_OUT = (
     .join(User, col(User.id) == Dilemma.author_id)
     .where(~col(FanOut.is_complete), is_dilemma_published(Dilemma), is_user_active(User))
     .order_by(col(FanOut.batch_count))
-    .limit(literal_column("1"))
+    .limit(inline_integer(1))
     .with_for_update(of=FanOut, skip_locked=True)
 )
 

@@ -6,13 +6,13 @@ from collections.abc import Mapping
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, literal_column, select
+from sqlalchemy import bindparam, func, select
 from sqlmodel import col
 
 from tossup.core.context import Context
-from tossup.core.schemas import Schema
-from tossup.core.sql import inline_constant
+from tossup.core.sql import inline_constant, inline_integer
 from tossup.dilemmas.cards import get_own_card
+from tossup.dilemmas.insights_schemas import Demographics, Histogram, HourlyVotes, Insights
 from tossup.dilemmas.results import calculate_percentages, divide_rounding_half_up
 from tossup.models.dilemmas import Vote
 from tossup.models.users import Gender
@@ -24,39 +24,6 @@ MIN_BUCKET_COUNT = 12
 MAX_BUCKET_COUNT = 14
 
 
-class HourlyVotes(Schema):
-    hour: int
-    """Whole hours after posting."""
-    vote_count: int
-
-
-class Histogram(Schema):
-    """Votes since posting, in buckets whose length suits the time that voting has run."""
-
-    bucket_minutes: int
-    vote_counts: list[int]
-
-
-class Demographics(Schema):
-    """Covers the first `sampleSize` eligible votes, so that a change reveals no single voter."""
-
-    women_percent: int
-    men_percent: int
-    average_age: int
-    sample_size: int
-
-
-class Insights(Schema):
-    vote_count: int
-    median_seconds_to_vote: int | None
-    votes_per_hour: list[HourlyVotes]
-    histogram: Histogram
-    demographics: Demographics | None
-    eligible_vote_count: int
-    """Votes from people who gave their gender, counted up to `requiredVoteCount`."""
-    required_vote_count: int
-
-
 _IS_ON_DILEMMA = col(Vote.dilemma_id) == bindparam("dilemma_id")
 _IS_ELIGIBLE = col(Vote.voter_gender) != inline_constant(Gender.UNDISCLOSED)
 
@@ -65,7 +32,7 @@ _SELECT_SUMMARY = select(
     func.count().filter(_IS_ELIGIBLE).label("eligible_count"),
 ).where(_IS_ON_DILEMMA)
 
-_bucket_index = col(Vote.seconds_after_post).op("/")(literal_column(str(60 * BUCKET_MINUTES[0])))
+_bucket_index = col(Vote.seconds_after_post).op("/")(inline_integer(60 * BUCKET_MINUTES[0]))
 _SELECT_BUCKETS = select(_bucket_index, func.count()).where(_IS_ON_DILEMMA).group_by(_bucket_index)
 
 _sample = (

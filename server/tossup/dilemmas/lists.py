@@ -3,19 +3,17 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import String, bindparam, func, literal_column, or_, select
+from sqlalchemy import String, bindparam, func, or_, select
 from sqlmodel import col
 
 from tossup.access.predicates import VIEWER_ID, is_dilemma_listed
 from tossup.core.context import Context
 from tossup.core.pagination import (
     Page,
-    build_page,
-    build_time_cursor,
+    load_newest_first_page,
     paginate_newest_first,
-    parse_time_cursor,
 )
-from tossup.core.sql import AnySelect
+from tossup.core.sql import AnySelect, inline_integer
 from tossup.dilemmas.cards import (
     IS_OPEN,
     IS_OWN,
@@ -68,11 +66,11 @@ _SELECT_NEEDING_VOTES = (
         IS_OPEN,
         _IS_LISTED,
         ~IS_OWN,
-        col(Dilemma.vote_count) < literal_column(str(MIN_VOTES_FOR_VERDICT)),
+        col(Dilemma.vote_count) < inline_integer(MIN_VOTES_FOR_VERDICT),
         select_chosen_option(VIEWER_ID).is_(None),
     )
     .order_by(col(Dilemma.closes_at))
-    .limit(literal_column(str(NEEDS_VOTES_COUNT)))
+    .limit(inline_integer(NEEDS_VOTES_COUNT))
 )
 
 _recent_dilemmas = (
@@ -80,7 +78,7 @@ _recent_dilemmas = (
     .join(User, col(User.id) == Dilemma.author_id)
     .where(_IS_LISTED)
     .order_by(col(Dilemma.created_at).desc())
-    .limit(literal_column(str(POPULAR_TAG_SAMPLE_SIZE)))
+    .limit(inline_integer(POPULAR_TAG_SAMPLE_SIZE))
     .subquery()
 )
 _recent_tags = select(func.unnest(_recent_dilemmas.c.tags).label("tag")).subquery()
@@ -89,7 +87,7 @@ _SELECT_POPULAR_TAGS = (
     .where(func.starts_with(_recent_tags.c.tag, bindparam("prefix", type_=String)))
     .group_by(_recent_tags.c.tag)
     .order_by(func.count().desc(), _recent_tags.c.tag)
-    .limit(literal_column(str(POPULAR_TAG_COUNT)))
+    .limit(inline_integer(POPULAR_TAG_COUNT))
 )
 
 
@@ -100,9 +98,10 @@ async def _load_page(
     cursor: str | None,
     **parameters: Any,
 ) -> Page[DilemmaCard]:
-    parameters |= {"viewer_id": viewer_id, "now": context.now, **parse_time_cursor(cursor)}
-    rows = (await context.execute(statement, parameters)).all()
-    return build_page(rows, build_item=build_card, build_cursor=build_time_cursor)
+    parameters |= {"viewer_id": viewer_id, "now": context.now}
+    return await load_newest_first_page(
+        context, statement, parameters, cursor=cursor, build_item=build_card
+    )
 
 
 async def list_feed(

@@ -7,6 +7,7 @@ from sqlmodel import col
 
 from tossup.access.predicates import is_dilemma_published
 from tossup.core.context import Context, Transaction
+from tossup.core.sql import is_any_of
 from tossup.dilemmas.cards import get_own_card, has_state
 from tossup.media.lifecycle import delete_media, match_dilemma, set_media_hidden
 from tossup.models.dilemmas import Dilemma, DilemmaState, DilemmaTag, FanOut, Option, Save
@@ -22,7 +23,10 @@ async def delete_dilemma(context: Context, *, viewer_id: UUID, dilemma_id: UUID)
 async def erase_user_dilemmas(transaction: Transaction, user_id: UUID) -> None:
     """Erase the dilemmas and saves of `user_id`. The user's votes remain."""
     await _erase_dilemmas(transaction, col(Dilemma.author_id) == user_id)
-    await transaction.execute(delete(Save).where(col(Save.user_id) == user_id))
+    is_own_save = col(Save.user_id) == user_id
+    # A locked save is being erased with its dilemma, by a transaction that may wait for this one.
+    saved_ids = select(col(Save.dilemma_id)).where(is_own_save).with_for_update(skip_locked=True)
+    await transaction.execute(delete(Save).where(is_own_save, col(Save.dilemma_id).in_(saved_ids)))
 
 
 async def _erase_dilemmas(transaction: Transaction, condition: ColumnElement[bool]) -> None:
@@ -36,36 +40,33 @@ async def _erase_dilemmas(transaction: Transaction, condition: ColumnElement[boo
     dilemma_ids = list(result.scalars())
     await transaction.execute(
         update(Dilemma)
-        .where(col(Dilemma.id).in_(dilemma_ids))
+        .where(is_any_of(col(Dilemma.id), dilemma_ids))
         .values(state=DilemmaState.DELETED, text="", tags=[], outcome_note=None)
     )
     await transaction.execute(
-        update(Option).where(col(Option.dilemma_id).in_(dilemma_ids)).values(label="")
+        update(Option).where(is_any_of(col(Option.dilemma_id), dilemma_ids)).values(label="")
     )
     for table in (DilemmaTag, Save, FanOut):
-        await transaction.execute(delete(table).where(col(table.dilemma_id).in_(dilemma_ids)))
-    await delete_media(transaction, col(Media.dilemma_id).in_(dilemma_ids))
+        await transaction.execute(
+            delete(table).where(is_any_of(col(table.dilemma_id), dilemma_ids))
+        )
+    await delete_media(transaction, is_any_of(col(Media.dilemma_id), dilemma_ids))
 
 
-async def hide_dilemma(transaction: Transaction, dilemma_id: UUID) -> None:
-    """Hide the dilemma from everyone but its author. A deleted dilemma stays deleted."""
-    await transaction.execute(
-        update(Dilemma)
-        .where(col(Dilemma.id) == dilemma_id, is_dilemma_published(Dilemma))
-        .values(state=DilemmaState.HIDDEN)
-    )
-    await set_media_hidden(transaction, match_dilemma(dilemma_id), is_hidden=True)
+async def set_dilemma_hidden(
+    transaction: Transaction, dilemma_id: UUID, *, is_hidden: bool
+) -> None:
+    """Hide or restore a dilemma and its files. A deleted dilemma stays as it is.
 
-
-async def restore_dilemma(transaction: Transaction, dilemma_id: UUID) -> None:
-    """Undo `hide_dilemma`.
-
-    A dilemma past its deadline reads as closed at once. The minute job then closes it, which
-    sends the closing notification if the deadline passed while it was hidden.
+    A restored dilemma past its deadline reads as closed at once. The minute job then closes it,
+    which sends the closing notification if the deadline passed while it was hidden.
     """
     await transaction.execute(
         update(Dilemma)
-        .where(col(Dilemma.id) == dilemma_id, has_state(DilemmaState.HIDDEN))
-        .values(state=DilemmaState.OPEN)
+        .where(
+            col(Dilemma.id) == dilemma_id,
+            is_dilemma_published(Dilemma) if is_hidden else has_state(DilemmaState.HIDDEN),
+        )
+        .values(state=DilemmaState.HIDDEN if is_hidden else DilemmaState.OPEN)
     )
-    await set_media_hidden(transaction, match_dilemma(dilemma_id), is_hidden=False)
+    await set_media_hidden(transaction, match_dilemma(dilemma_id), is_hidden=is_hidden)

@@ -7,14 +7,14 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 
 from tossup.core.context import Context
-from tossup.dilemmas.cards import require_visible_dilemma
+from tossup.dilemmas.visibility import check_dilemma_visible
 from tossup.models.dilemmas import Save
 
 _INSERT_SAVE = insert(Save).on_conflict_do_nothing()
 
 
 async def save_dilemma(context: Context, *, viewer_id: UUID, dilemma_id: UUID) -> None:
-    await require_visible_dilemma(context, viewer_id=viewer_id, dilemma_id=dilemma_id)
+    await check_dilemma_visible(context, viewer_id=viewer_id, dilemma_id=dilemma_id)
     await context.execute(
         _INSERT_SAVE, {"dilemma_id": dilemma_id, "user_id": viewer_id, "created_at": context.now}
     )

@@ -9,7 +9,7 @@ from sqlmodel import col
 from tossup.access.predicates import is_dilemma_visible
 from tossup.core.context import Context
 from tossup.core.errors import NotFoundError
-from tossup.dilemmas.cards import require_visible_dilemma
+from tossup.dilemmas.visibility import check_dilemma_visible
 from tossup.models.dilemmas import Dilemma, ShareLink
 from tossup.models.users import User
 
@@ -31,7 +31,7 @@ SELECT_SHARED_DILEMMA = (
 
 
 async def get_or_create_share_link(context: Context, *, sharer_id: UUID, dilemma_id: UUID) -> UUID:
-    await require_visible_dilemma(context, viewer_id=sharer_id, dilemma_id=dilemma_id)
+    await check_dilemma_visible(context, viewer_id=sharer_id, dilemma_id=dilemma_id)
     link = ShareLink(dilemma_id=dilemma_id, sharer_id=sharer_id, created_at=context.now)
     share_id: UUID = (await context.execute(_UPSERT_LINK, link.model_dump())).scalar_one()
     return share_id

@@ -8,6 +8,7 @@ from fastapi.responses import HTMLResponse
 
 from tossup.auth.dependencies import ViewerDep
 from tossup.core.context import Context, ContextDep
+from tossup.core.schemas import PathId
 from tossup.dilemmas.schemas import ShareLinkDetails
 from tossup.dilemmas.share_links import get_or_create_share_link, get_shared_dilemma_id
 from tossup.dilemmas.share_page import render_share_page
@@ -22,20 +23,20 @@ def _build_share_url(context: Context, request: Request, share_id: UUID | str) -
 
 @router.post("/dilemmas/{id}/share-links", operation_id="createShareLink", status_code=201)
 async def create_share_link(
-    id: UUID, request: Request, viewer: ViewerDep, context: ContextDep
+    dilemma_id: PathId, request: Request, viewer: ViewerDep, context: ContextDep
 ) -> ShareLinkDetails:
-    share_id = await get_or_create_share_link(context, sharer_id=viewer.id, dilemma_id=id)
+    share_id = await get_or_create_share_link(context, sharer_id=viewer.id, dilemma_id=dilemma_id)
     url = _build_share_url(context, request, share_id)
-    return ShareLinkDetails(id=share_id, url=url, dilemma_id=id)
+    return ShareLinkDetails(id=share_id, url=url, dilemma_id=dilemma_id)
 
 
 @router.get("/share-links/{id}", operation_id="getShareLink")
 async def get_share_link(
-    id: UUID, request: Request, viewer: ViewerDep, context: ContextDep
+    share_id: PathId, request: Request, viewer: ViewerDep, context: ContextDep
 ) -> ShareLinkDetails:
-    dilemma_id = await get_shared_dilemma_id(context, viewer_id=viewer.id, share_id=id)
-    url = _build_share_url(context, request, id)
-    return ShareLinkDetails(id=id, url=url, dilemma_id=dilemma_id)
+    dilemma_id = await get_shared_dilemma_id(context, viewer_id=viewer.id, share_id=share_id)
+    url = _build_share_url(context, request, share_id)
+    return ShareLinkDetails(id=share_id, url=url, dilemma_id=dilemma_id)
 
 
 @router.get(

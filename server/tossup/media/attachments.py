@@ -56,11 +56,10 @@ async def _attach_media(
 
 async def _attach_image(
     transaction: Transaction, user_id: UUID, media_id: UUID, usage: MediaUsage, *, field: str
-) -> MediaKind:
+) -> None:
     kind = (await _attach_media(transaction, user_id, [media_id], usage))[media_id]
     if kind is MediaKind.VIDEO:
         raise create_field_error(field, "invalid_media_kind", "must be a photo or GIF")
-    return kind
 
 
 async def attach_to_dilemma(
@@ -79,10 +78,8 @@ async def attach_to_dilemma(
     return kinds_by_id
 
 
-async def attach_to_message(
-    transaction: Transaction, *, user_id: UUID, media_id: UUID
-) -> MediaKind:
-    return await _attach_image(transaction, user_id, media_id, MediaUsage.MESSAGE, field="mediaId")
+async def attach_to_message(transaction: Transaction, *, user_id: UUID, media_id: UUID) -> None:
+    await _attach_image(transaction, user_id, media_id, MediaUsage.MESSAGE, field="mediaId")
 
 
 async def set_avatar(transaction: Transaction, *, user_id: UUID, media_id: UUID | None) -> None:

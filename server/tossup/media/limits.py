@@ -22,4 +22,4 @@ MAX_VIDEO_SHORT_SIDE = 2304
 
 MAX_MEDIA_PER_DILEMMA = 10
 UNATTACHED_LIFETIME = timedelta(hours=24)
-UPLOAD_RATE_LIMIT = RateLimit("uploads", limits.parse("300/day"))
+UPLOAD_LIMIT = RateLimit("uploads", limits.parse("300/day"))

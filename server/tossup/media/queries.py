@@ -2,12 +2,12 @@
 
 from typing import Any
 
-from sqlalchemy import JSON, ColumnElement, func, literal_column, select
+from sqlalchemy import JSON, ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
-from tossup.core.sql import build_json_object
+from tossup.core.sql import EMPTY_JSON_ARRAY, build_json_object
 from tossup.media.schemas import MediaItem
 from tossup.models.media import Media
 
@@ -21,7 +21,7 @@ def build_dilemma_media_json(dilemma_id: Any) -> ColumnElement[Any]:
     media = aliased(Media)
     items = func.json_agg(aggregate_order_by(_build_item_json(media), col(media.position)))
     return (
-        select(func.coalesce(items, literal_column("'[]'"), type_=JSON))
+        select(func.coalesce(items, EMPTY_JSON_ARRAY, type_=JSON))
         .where(col(media.dilemma_id) == dilemma_id, ~col(media.is_hidden))
         .correlate_except(media)
         .scalar_subquery()

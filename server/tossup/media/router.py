@@ -1,5 +1,4 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Path, Request
 from fastapi.responses import FileResponse
@@ -9,9 +8,10 @@ from starlette.requests import ClientDisconnect
 from tossup.auth.dependencies import ViewerDep
 from tossup.core.context import ContextDep
 from tossup.core.errors import create_field_error
+from tossup.core.schemas import PathId
 from tossup.media import service
 from tossup.media.errors import CorruptMediaError
-from tossup.media.limits import UPLOAD_RATE_LIMIT
+from tossup.media.limits import UPLOAD_LIMIT
 from tossup.media.schemas import MediaItem
 from tossup.media.storage import FileName
 
@@ -52,14 +52,14 @@ router = APIRouter(tags=["media"])
 )
 async def upload_media(request: Request, viewer: ViewerDep, context: ContextDep) -> MediaItem:
     """Re-encode a photo, GIF or video. It is purged unless it is attached within 24 hours."""
-    await context.runtime.rate_limiter.check(UPLOAD_RATE_LIMIT, viewer.id)
+    await context.runtime.rate_limiter.check(UPLOAD_LIMIT, viewer.id)
     try:
         async with request.form(max_files=1, max_fields=10) as form:
             file = form.get("file")
             if not isinstance(file, UploadFile):
                 raise create_field_error("file", "missing", "must be a multipart file")
             # An interrupted transfer is free. A refused file counts, because it was decoded.
-            await context.runtime.rate_limiter.consume(UPLOAD_RATE_LIMIT, viewer.id)
+            await context.runtime.rate_limiter.consume(UPLOAD_LIMIT, viewer.id)
             return await service.store_upload(context, user_id=viewer.id, source=file.file)
     except ClientDisconnect:
         raise CorruptMediaError from None
@@ -75,7 +75,7 @@ async def upload_media(request: Request, viewer: ViewerDep, context: ContextDep)
     },
 )
 async def get_media_file(
-    media_id: Annotated[UUID, Path(alias="id")],
+    media_id: PathId,
     file_name: Annotated[FileName, Path(alias="fileName")],
     context: ContextDep,
 ) -> FileResponse:

@@ -35,10 +35,15 @@ class User(SQLModel, table=True):
     """A deleted account keeps its row, with every personal column null or empty."""
 
     __tablename__ = "users"
-    __table_args__ = (Index("uq_users_handle", text("lower(handle)"), unique=True),)
+    __table_args__ = (
+        # With a plain unique constraint, erasing `email` would take a FOR UPDATE lock. That lock
+        # waits for every foreign key check on the user, which breaks the lock order.
+        Index("uq_users_email", "email", unique=True, postgresql_where=text("email IS NOT NULL")),
+        Index("uq_users_handle", text("lower(handle)"), unique=True),
+    )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    email: str | None = Field(unique=True)
+    email: str | None
     """In lower case."""
     password_hash: str | None
     handle: str | None

@@ -3,6 +3,7 @@
 A target is hidden, or a user suspended, while at least one such action has not been undone.
 """
 
+from collections.abc import Awaitable, Callable
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select, update
@@ -10,13 +11,19 @@ from sqlmodel import col
 
 from tossup.auth.sessions import disconnect_user_sockets
 from tossup.chat.message_changes import set_message_hidden
-from tossup.comments.removal import hide_comment, restore_comment
+from tossup.comments.removal import set_comment_hidden
 from tossup.core.context import Transaction
 from tossup.core.sql import AnySelect
-from tossup.dilemmas.removal import hide_dilemma, restore_dilemma
+from tossup.dilemmas.removal import set_dilemma_hidden
 from tossup.models.moderation import ActionKind, ModerationAction, ModerationCase, TargetKind
 from tossup.models.users import User, UserStatus
 from tossup.users.locks import lock_users
+
+_SET_HIDDEN_BY_KIND: dict[TargetKind, Callable[..., Awaitable[None]]] = {
+    TargetKind.DILEMMA: set_dilemma_hidden,
+    TargetKind.COMMENT: set_comment_hidden,
+    TargetKind.MESSAGE: set_message_hidden,
+}
 
 
 def select_standing_actions(*conditions: ColumnElement[bool]) -> AnySelect:
@@ -45,13 +52,8 @@ async def _enforce_hiding(transaction: Transaction, case: ModerationCase) -> Non
             col(ModerationCase.id) == case.id, col(ModerationAction.kind) == ActionKind.HIDE
         )
     )
-    is_hidden = result.first() is not None
-    if case.target_kind is TargetKind.MESSAGE:
-        await set_message_hidden(transaction, case.target_id, is_hidden=is_hidden)
-    elif case.target_kind is TargetKind.COMMENT:
-        await (hide_comment if is_hidden else restore_comment)(transaction, case.target_id)
-    else:
-        await (hide_dilemma if is_hidden else restore_dilemma)(transaction, case.target_id)
+    set_hidden = _SET_HIDDEN_BY_KIND[case.target_kind]
+    await set_hidden(transaction, case.target_id, is_hidden=result.first() is not None)
 
 
 async def _enforce_suspension(transaction: Transaction, user_id: UUID) -> None:

@@ -10,10 +10,8 @@ from tossup.access.predicates import VIEWER_ID
 from tossup.core.context import Context
 from tossup.core.pagination import (
     Page,
-    build_page,
-    build_time_cursor,
+    load_newest_first_page,
     paginate_newest_first,
-    parse_time_cursor,
 )
 from tossup.core.sql import AnySelect
 from tossup.models.moderation import ModerationAction, ModerationCase, Report
@@ -65,6 +63,10 @@ async def get_log_entry(context: Context, action_id: UUID) -> LogEntry:
 
 
 async def list_log(context: Context, *, moderator_id: UUID, cursor: str | None) -> Page[LogEntry]:
-    parameters = {"viewer_id": moderator_id, **parse_time_cursor(cursor)}
-    rows = (await context.execute(_SELECT_PAGE, parameters)).all()
-    return build_page(rows, build_item=LogEntry.model_validate, build_cursor=build_time_cursor)
+    return await load_newest_first_page(
+        context,
+        _SELECT_PAGE,
+        {"viewer_id": moderator_id},
+        cursor=cursor,
+        build_item=LogEntry.model_validate,
+    )

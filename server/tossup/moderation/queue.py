@@ -13,7 +13,6 @@ from sqlalchemy import (
     Uuid,
     bindparam,
     func,
-    literal_column,
     select,
     tuple_,
 )
@@ -23,7 +22,7 @@ from sqlmodel import col
 from tossup.access.predicates import VIEWER_ID
 from tossup.core.context import Context
 from tossup.core.pagination import PAGE_SIZE, CursorCodec, Page, build_page
-from tossup.core.sql import AnySelect, build_json_object, inline_constant
+from tossup.core.sql import AnySelect, build_json_object, inline_constant, inline_integer
 from tossup.models.moderation import ActionKind, ModerationAction, ModerationCase, Report
 from tossup.models.users import User
 from tossup.moderation.cases import IS_REPORT_OPEN, IS_UNDERAGE_REPORT
@@ -47,7 +46,7 @@ _SORT_KEY = (
 
 
 def _is_case_open(case: type[ModerationCase]) -> ColumnElement[bool]:
-    return col(case.reporter_count) > literal_column("0")
+    return col(case.reporter_count) > inline_integer(0)
 
 
 _IS_IN_VIEWER_QUEUE = _is_case_open(ModerationCase) & (col(ModerationCase.author_id) != VIEWER_ID)
@@ -136,7 +135,7 @@ _SELECT_PAGE = (
         ),
     )
     .order_by(*_SORT_KEY)
-    .limit(literal_column(str(PAGE_SIZE + 1)))
+    .limit(inline_integer(PAGE_SIZE + 1))
 )
 _COUNT_ITEMS = select(func.count()).where(_IS_IN_VIEWER_QUEUE)
 

@@ -4,7 +4,7 @@ import asyncio
 from datetime import timedelta
 from uuid import UUID
 
-from limits import parse
+import limits
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
@@ -18,7 +18,7 @@ from tossup.moderation.evidence import copy_evidence, remove_evidence
 from tossup.moderation.schemas import ReportRequest, Target, TargetSnapshot
 from tossup.moderation.snapshots import LiveTarget, load_live_target
 
-REPORT_LIMIT = RateLimit("reports", parse("100/day"))
+REPORT_LIMIT = RateLimit("reports", limits.parse("100/day"))
 RETENTION_PERIOD = timedelta(days=90)
 PURGE_BATCH_SIZE = 500
 

@@ -9,6 +9,7 @@ from tossup.auth.dependencies import ModeratorDep, ViewerDep
 from tossup.core.context import ContextDep
 from tossup.core.errors import NotFoundError
 from tossup.core.pagination import CursorQuery, Page
+from tossup.core.schemas import PathId
 from tossup.media.storage import FileName
 from tossup.moderation import actions, log, queue, reports
 from tossup.moderation.evidence import get_evidence_path
@@ -70,9 +71,7 @@ async def list_actions(
 
 
 @router.post("/moderation/actions/{id}/undo", operation_id="undoModerationAction")
-async def undo_action(
-    action_id: Annotated[UUID, Path(alias="id")], moderator: ModeratorDep, context: ContextDep
-) -> LogEntry:
+async def undo_action(action_id: PathId, moderator: ModeratorDep, context: ContextDep) -> LogEntry:
     """Reverse the action, and return its reports to the queue."""
     async with context.begin() as transaction:
         await actions.undo_action(transaction, moderator_id=moderator.id, action_id=action_id)
@@ -86,7 +85,7 @@ async def undo_action(
     responses={200: {"description": "The copy of a reported file", "content": {"*/*": {}}}},
 )
 async def get_evidence_file(
-    case_id: Annotated[UUID, Path(alias="id")],
+    case_id: PathId,
     media_id: Annotated[UUID, Path(alias="mediaId")],
     file_name: Annotated[FileName, Path(alias="fileName")],
     _moderator: ModeratorDep,

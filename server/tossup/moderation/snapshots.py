@@ -1,6 +1,7 @@
 """Reads a report's target as the reporter sees it."""
 
 from collections.abc import Sequence
+from contextlib import suppress
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -12,7 +13,7 @@ from tossup.access.predicates import is_comment_visible, is_dilemma_visible, is_
 from tossup.chat.message_queries import get_readable_message
 from tossup.core.context import Context
 from tossup.core.errors import NotFoundError
-from tossup.dilemmas.cards import get_card, load_cards
+from tossup.dilemmas.cards import get_card
 from tossup.media.lifecycle import (
     StoredMedia,
     list_stored_media,
@@ -90,14 +91,15 @@ async def _load_message(context: Context, viewer_id: UUID, message_id: UUID) -> 
     """The snapshot leaves out a quoted message, which nobody has reported."""
     message = await get_readable_message(context, viewer_id=viewer_id, message_id=message_id)
     assert message.sender, "A readable message has a visible sender"
-    dilemma_ids = [message.dilemma_id] if message.dilemma_id else []
-    cards = await load_cards(context, viewer_id=viewer_id, dilemma_ids=dilemma_ids)
     snapshot = TargetSnapshot(
         author_handle=message.sender.handle,
         author_display_name=message.sender.display_name,
         text=message.body,
-        dilemma_text=next((card.text for card in cards.values()), None),
     )
+    if message.dilemma_id:
+        with suppress(NotFoundError):
+            card = await get_card(context, viewer_id=viewer_id, dilemma_id=message.dilemma_id)
+            snapshot.dilemma_text = card.text
     media_filter = match_id(message.media.id if message.media else None)
     return LiveTarget(message.sender.id, snapshot, await list_stored_media(context, media_filter))
 

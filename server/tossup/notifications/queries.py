@@ -11,15 +11,14 @@ from tossup.access.predicates import (
     VIEWER_ID,
     is_comment_published,
     is_dilemma_visible,
+    is_user_active,
     is_user_visible,
 )
 from tossup.core.context import Context
 from tossup.core.pagination import (
     Page,
-    build_page,
-    build_time_cursor,
+    load_newest_first_page,
     paginate_newest_first,
-    parse_time_cursor,
 )
 from tossup.core.sql import AnySelect, build_json_object, inline_constant
 from tossup.models.base import UUID_ARRAY
@@ -97,6 +96,8 @@ _SELECT_DELIVERIES = (
     _SELECT_NOTIFICATIONS.join(_recipient, col(_recipient.id) == Notification.user_id)
     .add_columns(col(_recipient.locale), _push_tokens.scalar_subquery().label("push_tokens"))
     .where(col(Notification.id) == any_(bindparam("notification_ids", type_=UUID_ARRAY)))
+    # The actor can be deleted between the commit and the delivery.
+    .where(or_(col(Notification.actor_id).is_(None), is_user_active(_actor)))
 )
 
 
@@ -107,9 +108,13 @@ def build_notification(row: Any) -> NotificationPublic:
 async def list_notifications(
     context: Context, *, viewer_id: UUID, cursor: str | None
 ) -> Page[NotificationPublic]:
-    parameters = {"viewer_id": viewer_id, **parse_time_cursor(cursor)}
-    rows = (await context.execute(_SELECT_PAGE, parameters)).all()
-    return build_page(rows, build_item=build_notification, build_cursor=build_time_cursor)
+    return await load_newest_first_page(
+        context,
+        _SELECT_PAGE,
+        {"viewer_id": viewer_id},
+        cursor=cursor,
+        build_item=build_notification,
+    )
 
 
 async def count_unread_notifications(context: Context, *, viewer_id: UUID) -> int:

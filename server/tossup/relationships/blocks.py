@@ -9,12 +9,12 @@ from sqlmodel import col
 
 from tossup.access.predicates import is_user_visible
 from tossup.core.context import Context, Transaction
-from tossup.core.errors import NotFoundError
 from tossup.models.relationships import Block, Follow
 from tossup.models.users import User
 from tossup.relationships.errors import OwnAccountError
 from tossup.relationships.follows import remove_follows
 from tossup.relationships.schemas import BlockStatus
+from tossup.users.errors import UserNotFoundError
 from tossup.users.handles import HAS_HANDLE
 from tossup.users.locks import lock_users
 from tossup.users.summaries import build_summary_columns
@@ -48,12 +48,12 @@ async def unblock_user(transaction: Transaction, *, blocker_id: UUID, handle: st
         delete(Block).where(col(Block.blocker_id) == blocker_id, col(Block.blocked_id) == user.id)
     )
     if not deletion.rowcount and not user.is_visible:
-        raise NotFoundError(f"No visible user has the handle {handle!r}")
+        raise UserNotFoundError(handle)
     return BlockStatus(**user._asdict(), is_blocked=False)
 
 
 async def _get_user(context: Context, *, viewer_id: UUID, handle: str) -> Row[*tuple[Any, ...]]:
     user = (await context.execute(_SELECT_USER, {"viewer_id": viewer_id, "handle": handle})).first()
     if user is None:
-        raise NotFoundError(f"No visible user has the handle {handle!r}")
+        raise UserNotFoundError(handle)
     return user

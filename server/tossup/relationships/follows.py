@@ -29,6 +29,7 @@ from tossup.core.context import Transaction
 from tossup.core.errors import NotFoundError
 from tossup.core.rate_limits import RateLimit
 from tossup.models.aura import AuraKind
+from tossup.models.base import UUID_ARRAY
 from tossup.models.notifications import NotificationKind
 from tossup.models.relationships import Follow
 from tossup.models.users import User
@@ -45,7 +46,7 @@ _INSERT_FOLLOW = insert(Follow).on_conflict_do_nothing().returning(col(Follow.fo
 
 _DELTAS = (
     func.unnest(
-        bindparam("user_ids", type_=ARRAY(Uuid)),
+        bindparam("user_ids", type_=UUID_ARRAY),
         bindparam("follower_deltas", type_=ARRAY(Integer)),
         bindparam("following_deltas", type_=ARRAY(Integer)),
     )

@@ -10,10 +10,8 @@ from tossup.access.predicates import VIEWER_ID, is_user_visible
 from tossup.core.context import Context
 from tossup.core.pagination import (
     Page,
-    build_page,
-    build_time_cursor,
+    load_newest_first_page,
     paginate_newest_first,
-    parse_time_cursor,
 )
 from tossup.core.sql import AnySelect
 from tossup.models.relationships import Block, Follow
@@ -65,13 +63,18 @@ async def list_following(
 async def list_blocked_users(
     context: Context, *, viewer_id: UUID, cursor: str | None
 ) -> Page[UserSummary]:
-    parameters = {"viewer_id": viewer_id, **parse_time_cursor(cursor)}
-    rows = (await context.execute(_SELECT_BLOCKED_USERS, parameters)).all()
-    return build_page(rows, build_item=UserSummary.model_validate, build_cursor=build_time_cursor)
+    return await load_newest_first_page(
+        context,
+        _SELECT_BLOCKED_USERS,
+        {"viewer_id": viewer_id},
+        cursor=cursor,
+        build_item=UserSummary.model_validate,
+    )
 
 
 async def _list_users(
     context: Context, statement: AnySelect, cursor: str | None, **parameters: object
 ) -> Page[UserListItem]:
-    rows = (await context.execute(statement, parameters | parse_time_cursor(cursor))).all()
-    return build_page(rows, build_item=UserListItem.model_validate, build_cursor=build_time_cursor)
+    return await load_newest_first_page(
+        context, statement, parameters, cursor=cursor, build_item=UserListItem.model_validate
+    )

@@ -9,9 +9,9 @@ from sqlmodel import col
 
 from tossup.access.predicates import is_user_visible
 from tossup.core.context import Context
-from tossup.core.errors import NotFoundError
 from tossup.core.schemas import normalize_line
 from tossup.models.users import User
+from tossup.users.errors import UserNotFoundError
 
 
 def _normalize_handle(value: Any) -> Any:
@@ -38,5 +38,5 @@ async def get_visible_user_id(context: Context, *, viewer_id: UUID, handle: str)
     parameters = {"viewer_id": viewer_id, "handle": handle}
     user_id: UUID | None = (await context.execute(_SELECT_VISIBLE_USER_ID, parameters)).scalar()
     if user_id is None:
-        raise NotFoundError(f"No visible user has the handle {handle!r}")
+        raise UserNotFoundError(handle)
     return user_id

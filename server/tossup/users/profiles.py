@@ -9,9 +9,9 @@ from sqlmodel import col
 
 from tossup.access.predicates import VIEWER_ID, is_user_visible
 from tossup.core.context import Context
-from tossup.core.errors import NotFoundError
 from tossup.models.relationships import Follow
 from tossup.models.users import User
+from tossup.users.errors import UserNotFoundError
 from tossup.users.handles import HAS_HANDLE
 from tossup.users.schemas import Profile
 from tossup.users.summaries import build_summary_columns
@@ -49,5 +49,5 @@ async def get_profile(context: Context, *, viewer_id: UUID, handle: str) -> Prof
     parameters = {"viewer_id": viewer_id, "handle": handle}
     row = (await context.execute(_SELECT_PROFILE, parameters)).first()
     if row is None:
-        raise NotFoundError(f"No visible user has the handle {handle!r}")
+        raise UserNotFoundError(handle)
     return Profile.model_validate(row)

@@ -3,9 +3,9 @@
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import ColumnElement, case, literal_column
+from sqlalchemy import ColumnElement, case
 
-from tossup.core.sql import inline_constant
+from tossup.core.sql import inline_constant, inline_integer
 
 
 class Rank(StrEnum):
@@ -32,7 +32,7 @@ RANK_THRESHOLDS = {
 def build_rank_column(aura_column: Any) -> ColumnElement[str]:
     return case(
         *(
-            (aura_column >= literal_column(str(threshold)), inline_constant(rank))
+            (aura_column >= inline_integer(threshold), inline_constant(rank))
             for rank, threshold in reversed(RANK_THRESHOLDS.items())
         ),
     )

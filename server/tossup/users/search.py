@@ -25,7 +25,7 @@ from sqlmodel import col
 from tossup.access.predicates import is_user_visible
 from tossup.core.context import Context
 from tossup.core.pagination import PAGE_SIZE, CursorCodec, Page, build_page
-from tossup.core.sql import AnySelect
+from tossup.core.sql import AnySelect, inline_integer
 from tossup.models.users import USER_SEARCH_TERMS, User, build_search_term
 from tossup.users.profiles import LIST_ITEM_COLUMNS
 from tossup.users.schemas import UserListItem
@@ -33,7 +33,7 @@ from tossup.users.schemas import UserListItem
 _TERMS = list(USER_SEARCH_TERMS.values())
 _PREFIX = build_search_term(bindparam("query", type_=String))
 _PREFIX_UPPER_BOUND = _PREFIX.concat(literal_column("chr(1114111)", String))
-_ROW_LIMIT = literal_column(str(PAGE_SIZE + 1), Integer)
+_ROW_LIMIT = inline_integer(PAGE_SIZE + 1)
 
 _TermIndex = Annotated[int, Field(ge=0, lt=len(_TERMS))]
 _Term = Annotated[str, Field(pattern=r"^[^\x00]*$")]
@@ -57,7 +57,7 @@ indexes, where a short prefix matches a large share of all users.
 def _select_matches(term_index: int) -> AnySelect:
     """Select the users after the cursor whose first matching term is `_TERMS[term_index]`."""
     term = _TERMS[term_index]
-    index_column = literal_column(str(term_index), Integer)
+    index_column = inline_integer(term_index)
     cursor_index = bindparam("cursor_index", type_=Integer)
     cursor_term = case(
         (cursor_index == index_column, bindparam("cursor_term", type_=String)), else_=_PREFIX

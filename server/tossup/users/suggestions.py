@@ -3,14 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, func, literal_column, select, true, union_all
+from sqlalchemy import Select, func, select, true, union_all
 from sqlalchemy.orm import aliased
 from sqlmodel import col
 
 from tossup.access.predicates import VIEWER_ID, is_user_visible
 from tossup.core.context import Context
 from tossup.core.pagination import PAGE_SIZE, Page
-from tossup.core.sql import inline_constant
+from tossup.core.sql import inline_constant, inline_integer
 from tossup.models.dilemmas import Dilemma, DilemmaState, Visibility
 from tossup.models.relationships import Follow
 from tossup.models.users import User
@@ -37,9 +37,9 @@ _INDIRECT_FOLLOWEES = _select_recent_followees(_FOLLOWEES.c.followee_id).lateral
 _CANDIDATES = union_all(
     select(
         _INDIRECT_FOLLOWEES.c.followee_id.label("user_id"),
-        literal_column("1", Integer).label("mutual_count"),
+        inline_integer(1).label("mutual_count"),
     ).select_from(_FOLLOWEES.join(_INDIRECT_FOLLOWEES, true())),
-    select(col(Dilemma.author_id), literal_column("0", Integer))
+    select(col(Dilemma.author_id), inline_integer(0))
     .where(
         col(Dilemma.state) == inline_constant(DilemmaState.OPEN),
         col(Dilemma.visibility) == inline_constant(Visibility.PUBLIC),

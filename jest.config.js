@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os')
+
 const SOURCE_PATTERN = '\\.[jt]sx?$'
 
 // These packages resolve to ES modules under React Native's export conditions.
@@ -44,6 +46,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  // Jest's default leaves one core idle, which doubles the run on a machine with two.
+  maxWorkers: Math.min(availableParallelism(), 6),
   // The first test of a file also loads React Native and the routes.
   testTimeout: 120_000,
   collectCoverageFrom: ['src/**/*.{js,jsx}', '!src/api/generated/**'],

@@ -63,7 +63,7 @@ def select_chosen_option(user_id: Any) -> ColumnElement[Any]:
 
 _save = aliased(Save)
 # For EXISTS, PostgreSQL may read all of the viewer's saves. A scalar subquery reads one.
-_saved_at = select(col(_save.created_at)).where(
+_saver_id = select(col(_save.user_id)).where(
     col(_save.dilemma_id) == Dilemma.id, col(_save.user_id) == VIEWER_ID
 )
 
@@ -83,7 +83,7 @@ SELECT_CARDS = select(
     col(Dilemma.comment_count),
     IS_OWN.label("is_own"),
     select_chosen_option(VIEWER_ID).label("viewer_option_id"),
-    _saved_at.scalar_subquery().is_not(None).label("is_saved"),
+    _saver_id.scalar_subquery().is_not(None).label("is_saved"),
     OUTCOME_JSON,
 ).join_from(Dilemma, User, col(User.id) == Dilemma.author_id)
 """Takes the parameters `viewer_id` and `now`, and has no visibility condition."""

@@ -80,6 +80,9 @@ defineScreenshots('dilemma-outcome', {
     prepare: (author, dilemma) =>
       recordOutcome(author, dilemma, 'Flights booked. Thanks, everyone!'),
   }),
+  async interact(page, { state }) {
+    if (state === 'longest') await page.getByText(/^Flights booked/).scrollIntoViewIfNeeded()
+  },
   states: ALL_STATES,
 })
 defineScreenshots('dilemma-verdict', {

@@ -48,6 +48,12 @@ test('the menu of another person’s dilemma reports it and cannot delete it', a
   expect(screen.getSearchParams()).toMatchObject({ targetKind: 'dilemma', targetId: dilemma.id })
 })
 
+test('an ended dilemma with under 10 votes reads "Too few votes"', async () => {
+  await renderCard(buildVotedDilemma({ significance: 'insufficient_votes', state: 'closed' }))
+
+  expect(screen.getByText('Too few votes')).toBeOnTheScreen()
+})
+
 test.each([
   ['insufficient_votes', 'Too early to tell', /fewer than 10 votes/],
   ['none', 'Too close to call', /gap could be chance/],

@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   author: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 136,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -46,7 +46,7 @@ export function ResultSummary({ dilemma }) {
     <Animated.View style={[styles.row, unfoldStyle]}>
       {dilemma.results && <Standing dilemma={dilemma} />}
       {dilemma.results && dilemma.voteCount > 0 && (
-        <Verdict significance={dilemma.results.significance} />
+        <Verdict significance={dilemma.results.significance} state={dilemma.state} />
       )}
     </Animated.View>
   )
@@ -67,9 +67,9 @@ function Standing({ dilemma }) {
   )
 }
 
-function Verdict({ significance }) {
+function Verdict({ significance, state }) {
   const { t } = useTranslation('dilemmas')
-  const label = t(`verdict.${significance}.label`)
+  const label = t(`verdict.${significance}.label`, { context: state })
 
   return (
     <Chip

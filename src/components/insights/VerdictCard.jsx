@@ -18,7 +18,7 @@ const VERDICT_ICONS = {
 
 function buildVerdictBand(t, dilemma) {
   const { significance } = dilemma.results
-  const verdict = t(`dilemmas:verdict.${significance}.label`)
+  const verdict = t(`dilemmas:verdict.${significance}.label`, { context: dilemma.state })
   const namesLeader = significance === 'weak' || significance === 'strong'
   return {
     icon: VERDICT_ICONS[significance],

@@ -13,6 +13,7 @@ from tossup.aura.schemas import Ladder, LadderEntry, LadderPeriod
 from tossup.aura.weeks import get_week_start
 from tossup.core.context import Context
 from tossup.core.errors import UnauthenticatedError
+from tossup.core.sql import inline_integer
 from tossup.models.users import User, UserStatus
 from tossup.users.summaries import build_summary_json
 
@@ -37,7 +38,7 @@ def _select_top_entries(build_score: ScoreBuilder) -> Executable:
         select(col(User.id), score.label("aura"))
         .where(is_user_active(User), score > 0)
         .order_by(score.desc(), col(User.id))
-        .limit(LADDER_SIZE)
+        .limit(inline_integer(LADDER_SIZE))
         .subquery()
     )
     ranked = select(top, func.rank().over(order_by=top.c.aura.desc()).label("position")).subquery()

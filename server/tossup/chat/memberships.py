@@ -12,7 +12,7 @@ from tossup.access.predicates import VIEWER_ID, is_user_active
 from tossup.chat.access import has_state
 from tossup.chat.delivery import emit_conversation_change
 from tossup.core.context import Transaction
-from tossup.core.sql import inline_constant
+from tossup.core.sql import inline_constant, inline_integer
 from tossup.models.chat import Conversation, Membership, MembershipState
 from tossup.models.notifications import NotificationKind
 from tossup.models.users import User
@@ -92,7 +92,7 @@ async def end_memberships(
             col(Membership.joined_at),
             col(Membership.user_id),
         )
-        .limit(1)
+        .limit(inline_integer(1))
         .scalar_subquery()
     )
     await transaction.execute(

@@ -32,11 +32,11 @@ _CANDIDATES = union_all(
         col(Comment.state) == inline_constant(CommentState.VISIBLE),
     )
     .order_by(col(Comment.created_at).desc())
-    .limit(_CANDIDATE_SAMPLE_SIZE),
+    .limit(inline_integer(_CANDIDATE_SAMPLE_SIZE)),
     select(col(Follow.followee_id), _FOLLOWED)
     .where(col(Follow.follower_id) == VIEWER_ID)
     .order_by(col(Follow.created_at).desc())
-    .limit(_CANDIDATE_SAMPLE_SIZE),
+    .limit(inline_integer(_CANDIDATE_SAMPLE_SIZE)),
     select_handle_matches(2 * SUGGESTION_COUNT)
     .add_columns(_OTHER)
     .where(bindparam("query", type_=String) != ""),
@@ -48,7 +48,7 @@ _SELECT_SUGGESTIONS = (
     .where(col(User.id) != VIEWER_ID, is_user_visible(User), MATCHES_QUERY)
     .group_by(col(User.id))
     .order_by(func.min(_CANDIDATES.c.tier), func.lower(User.handle))
-    .limit(SUGGESTION_COUNT)
+    .limit(inline_integer(SUGGESTION_COUNT))
 )
 
 

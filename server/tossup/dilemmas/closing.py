@@ -7,6 +7,7 @@ from sqlmodel import col
 
 from tossup.access.predicates import NOW, is_dilemma_published
 from tossup.core.context import Context
+from tossup.core.sql import inline_integer
 from tossup.dilemmas.cards import IS_DUE, get_own_card, has_state
 from tossup.dilemmas.errors import (
     DilemmaNotFoundError,
@@ -30,7 +31,7 @@ _CLOSE = (
 _due_dilemmas = (
     select(col(Dilemma.id))
     .where(IS_DUE)
-    .limit(CLOSING_BATCH_SIZE)
+    .limit(inline_integer(CLOSING_BATCH_SIZE))
     .with_for_update(key_share=True, skip_locked=True)
     .cte("due_dilemmas")
 )

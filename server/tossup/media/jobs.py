@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlmodel import col
 
 from tossup.core.context import Context
-from tossup.core.sql import inline_constant
+from tossup.core.sql import inline_constant, inline_integer
 from tossup.media.lifecycle import delete_media
 from tossup.media.limits import UNATTACHED_LIFETIME
 from tossup.media.storage import get_temporary_root, remove_directories
@@ -25,7 +25,7 @@ async def purge_unattached_media(context: Context) -> None:
             col(Media.usage) == inline_constant(MediaUsage.UNATTACHED),
             col(Media.created_at) <= context.now - UNATTACHED_LIFETIME,
         )
-        .limit(PURGE_BATCH_SIZE)
+        .limit(inline_integer(PURGE_BATCH_SIZE))
         # A locked row is being attached, or purged by another process.
         .with_for_update(skip_locked=True)
     )

@@ -7,6 +7,7 @@ from sqlmodel import col
 
 from tossup.core.context import Transaction
 from tossup.core.errors import ForbiddenError, create_field_error
+from tossup.core.sql import inline_integer
 from tossup.models.moderation import (
     ActionKind,
     ModerationAction,
@@ -98,7 +99,7 @@ async def _get_repeated_action_id(
     transaction: Transaction, case_id: UUID, action_kind: ActionKind
 ) -> UUID:
     result = await transaction.execute(
-        select_standing_actions(col(ModerationCase.id) == case_id).limit(1)
+        select_standing_actions(col(ModerationCase.id) == case_id).limit(inline_integer(1))
     )
     latest_action = result.first()
     if latest_action is None or latest_action.kind is not action_kind:

@@ -13,7 +13,7 @@ from tossup.core.pagination import (
     load_newest_first_page,
     paginate_newest_first,
 )
-from tossup.core.sql import AnySelect
+from tossup.core.sql import AnySelect, inline_integer
 from tossup.models.moderation import ModerationAction, ModerationCase, Report
 from tossup.models.users import User
 from tossup.moderation.schemas import LogEntry
@@ -28,7 +28,7 @@ _PREVIEW = (
         col(Report.created_at) <= ModerationAction.created_at,
     )
     .order_by(col(Report.action_id).is_distinct_from(ModerationAction.id), col(Report.created_at))
-    .limit(1)
+    .limit(inline_integer(1))
 )
 
 _SELECT_ENTRIES: AnySelect = (

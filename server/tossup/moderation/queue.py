@@ -95,7 +95,9 @@ def _build_author_history() -> ColumnElement[Any]:
     )
 
 
-_PREVIEW = _select_open_reports(Report.snapshot).order_by(col(Report.created_at)).limit(1)
+_PREVIEW = (
+    _select_open_reports(Report.snapshot).order_by(col(Report.created_at)).limit(inline_integer(1))
+)
 _REASON_COUNTS = (
     _select_open_reports(build_json_object(reason=Report.reason, count=func.count()))
     .group_by(col(Report.reason))
@@ -112,7 +114,7 @@ _REPORTS = (
         )
     )
     .order_by(IS_UNDERAGE_REPORT.desc(), col(Report.note).is_(None), col(Report.created_at))
-    .limit(MAX_REPORTS_PER_ITEM)
+    .limit(inline_integer(MAX_REPORTS_PER_ITEM))
 )
 
 _SELECT_PAGE = (

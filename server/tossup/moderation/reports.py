@@ -12,6 +12,7 @@ from sqlmodel import col
 from tossup.core.context import Context, Transaction
 from tossup.core.errors import ForbiddenError, NotFoundError
 from tossup.core.rate_limits import RateLimit
+from tossup.core.sql import inline_integer
 from tossup.models.moderation import ModerationCase, Report
 from tossup.moderation.cases import IS_REPORT_OPEN, lock_case, match_target, update_case_summary
 from tossup.moderation.evidence import copy_evidence, remove_evidence
@@ -65,7 +66,10 @@ async def purge_expired_reports(context: Context) -> None:
     """Delete reports, with their snapshots and files, once the retention period has passed."""
     is_expired = col(Report.resolved_at) <= context.now - RETENTION_PERIOD
     result = await context.execute(
-        select(col(Report.case_id)).where(is_expired).distinct().limit(PURGE_BATCH_SIZE)
+        select(col(Report.case_id))
+        .where(is_expired)
+        .distinct()
+        .limit(inline_integer(PURGE_BATCH_SIZE))
     )
     for case_id in result.scalars():
         async with context.begin() as transaction:

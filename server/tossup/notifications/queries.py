@@ -20,7 +20,7 @@ from tossup.core.pagination import (
     load_newest_first_page,
     paginate_newest_first,
 )
-from tossup.core.sql import AnySelect, build_json_object, inline_constant
+from tossup.core.sql import AnySelect, build_json_object, inline_constant, inline_integer
 from tossup.models.base import UUID_ARRAY
 from tossup.models.comments import Comment
 from tossup.models.dilemmas import Dilemma, Option
@@ -82,7 +82,7 @@ _SELECT_PAGE = paginate_newest_first(
 _COUNT_UNREAD = select(func.count()).select_from(
     _SELECT_NOTIFICATIONS.with_only_columns(col(Notification.id))
     .where(_IS_VISIBLE, ~col(Notification.is_read))
-    .limit(MAX_UNREAD_COUNT)
+    .limit(inline_integer(MAX_UNREAD_COUNT))
     .subquery()
 )
 

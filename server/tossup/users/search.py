@@ -105,5 +105,8 @@ def select_handle_matches(row_count: int) -> Select[UUID]:
     """Select the ids of the first users whose handle starts with the `query` parameter."""
     handle_term = USER_SEARCH_TERMS["handle"]
     return (
-        select(col(User.id)).where(_has_prefix(handle_term)).order_by(handle_term).limit(row_count)
+        select(col(User.id))
+        .where(_has_prefix(handle_term))
+        .order_by(handle_term)
+        .limit(inline_integer(row_count))
     )

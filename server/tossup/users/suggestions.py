@@ -28,7 +28,7 @@ def _select_recent_followees(follower_id: Any) -> Select[UUID]:
         select(col(follow.followee_id))
         .where(col(follow.follower_id) == follower_id)
         .order_by(col(follow.created_at).desc())
-        .limit(_FOLLOW_SAMPLE_SIZE)
+        .limit(inline_integer(_FOLLOW_SAMPLE_SIZE))
     )
 
 
@@ -45,7 +45,7 @@ _CANDIDATES = union_all(
         col(Dilemma.visibility) == inline_constant(Visibility.PUBLIC),
     )
     .order_by(col(Dilemma.created_at).desc())
-    .limit(_DILEMMA_SAMPLE_SIZE),
+    .limit(inline_integer(_DILEMMA_SAMPLE_SIZE)),
 ).subquery()
 
 _SELECT_SUGGESTIONS = (
@@ -54,7 +54,7 @@ _SELECT_SUGGESTIONS = (
     .where(col(User.id) != VIEWER_ID, is_user_visible(User), ~is_following(VIEWER_ID, col(User.id)))
     .group_by(col(User.id))
     .order_by(func.sum(_CANDIDATES.c.mutual_count).desc(), col(User.aura).desc(), col(User.id))
-    .limit(PAGE_SIZE)
+    .limit(inline_integer(PAGE_SIZE))
 )
 
 

@@ -184,7 +184,7 @@ test('the author of an unlisted dilemma is told to send its link', async () => {
   network.on('createShareLink', { url })
   const { services } = await renderDetail(buildOwnDilemma({ visibility: 'unlisted' }))
 
-  await pressByRole('button', /Nobody can vote until you send the link/)
+  await pressByRole('button', /Nobody sees it without the link/)
 
   expect(services.sharing.shareLink).toHaveBeenCalledWith(expect.objectContaining({ url }))
 })

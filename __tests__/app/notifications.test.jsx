@@ -97,7 +97,7 @@ describe('inbox', () => {
     expect(screen.getAllByRole('img', { name: 'New' })).toHaveLength(1)
   })
 
-  test('after a visit the badge and the highlights are gone', async () => {
+  test('after a visit the badge and the highlights are cleared', async () => {
     serveInbox([unreadNotification])
     await renderApp('/ladder')
     await pressByRole('button', 'Notifications, 1 unread')

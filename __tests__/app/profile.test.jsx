@@ -85,8 +85,8 @@ test.each([
 })
 
 test.each([
-  ['getProfile', '/users/gone'],
-  ['listFollowers', '/users/gone/followers'],
+  ['getProfile', '/users/missing'],
+  ['listFollowers', '/users/missing/followers'],
 ])('a 404 from %s says that the profile is unavailable', async (operationId, path) => {
   network.on(operationId, apiError(404, 'not_found'))
 

@@ -131,3 +131,15 @@ describe('opening a link', () => {
     expect(screen).toHavePathname('/')
   })
 })
+
+test('Send to chat offers the link, for friends who are not on Tossup', async () => {
+  const sentDilemma = buildDilemma()
+  const url = 'https://tossup.example/s/1'
+  network.on('getDilemma', sentDilemma)
+  network.on('createShareLink', { url })
+  const { services } = await renderApp(`/dilemmas/${sentDilemma.id}/send`)
+
+  await pressByRole('button', 'Share link')
+
+  expect(services.sharing.shareLink).toHaveBeenCalledWith(expect.objectContaining({ url }))
+})

@@ -46,7 +46,7 @@ export function buildCommentRows({ threads, extraComments, repliesCursors, queue
   const queuedRepliesByThreadId = groupBy(queuedItems, 'payload.threadId')
 
   return [
-    // This includes a reply whose thread is gone, so that its text is not lost.
+    // This includes a reply whose thread is deleted, so that its text is not lost.
     ...queuedItems
       .filter(({ payload }) => !threadIds.has(payload.threadId))
       .map((item) => toQueuedRow(item, false))

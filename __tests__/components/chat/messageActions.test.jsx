@@ -151,7 +151,7 @@ describe('a dilemma card', () => {
     expect(screen.getByRole('img', { name: /^Lisbon, .*your vote/ })).toBeOnTheScreen()
   })
 
-  test('says when the dilemma is gone', async () => {
+  test('says when the dilemma answers 404', async () => {
     network.on('getDilemma', apiError(404, 'not_found'))
 
     await renderChat([card])

@@ -107,7 +107,7 @@ test('a rejected message keeps its text and can be retried', async () => {
   expect(screen.getByText('Sent')).toBeOnTheScreen()
 })
 
-test('a message to a chat that is gone stays until it is discarded', async () => {
+test('a message to a chat that answers 404 stays until it is discarded', async () => {
   await renderChat([])
   refuseMessages({ code: 'not_found' })
   network.on('getConversation', apiError(404, 'not_found'))

@@ -34,7 +34,7 @@ test.each([
   expect(screen.queryByText('Delete it?')).toBeNull()
 })
 
-test('a menu action runs only after the menu’s modal has gone', async () => {
+test('a menu action runs only after the menu’s modal has closed', async () => {
   const modalCounts = []
   const action = {
     label: 'Share',

@@ -8,6 +8,7 @@ import {
 } from '../../components/navigation/stackOptions'
 import { NotificationEffects } from '../../components/notifications/NotificationEffects'
 import { LocaleEffects } from '../../components/settings/LocaleEffects'
+import { ShareLinkEffects } from '../../components/sharing/ShareLinkEffects'
 
 // A deep link opens above the tabs, so that Back leads to the feed.
 export const unstable_settings = { anchor: '(tabs)' }
@@ -18,6 +19,7 @@ export default function SignedInLayout() {
       <ChatEffects />
       <LocaleEffects />
       <NotificationEffects />
+      <ShareLinkEffects />
       <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="compose" options={MODAL_OPTIONS} />

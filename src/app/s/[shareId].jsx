@@ -9,7 +9,7 @@ function getHomeHref({ isSignedIn, isSuspended }) {
   return isSuspended ? '/suspended' : '/'
 }
 
-/** The target of a share link in any session state. It stores the id for `useOpenPendingShareLink`. */
+/** The target of a share link in any session state. It stores the id for `ShareLinkEffects`. */
 export default function ShareLinkEntryScreen() {
   const router = useRouter()
   const { shareId } = useLocalSearchParams()

@@ -107,7 +107,7 @@ export const DilemmaCard = memo(function DilemmaCard({ dilemma, shareId, variant
   )
 })
 
-/** Fetches a dilemma whose deadline has passed until the server reports it closed, or gone. */
+/** Fetches a dilemma whose deadline has passed until the server answers `closed` or 404. */
 function FinalResultsLoader({ dilemmaId }) {
   useDilemma(dilemmaId, {
     refetchInterval: ({ state }) => state.error?.status !== 404 && OVERDUE_REFETCH_INTERVAL_MS,

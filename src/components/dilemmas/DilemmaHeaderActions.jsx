@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 
 import { useDilemmaMenu } from '../../hooks/dilemmas/useDilemmaMenu'
-import { useShareDilemma } from '../../hooks/sharing/useShareDilemma'
+import { ShareButton } from '../sharing/ShareButton'
 import { IconButton } from '../ui/IconButton'
 
 /**
@@ -12,18 +12,11 @@ import { IconButton } from '../ui/IconButton'
  */
 export function DilemmaHeaderActions({ dilemma }) {
   const { t } = useTranslation('dilemmas')
-  const shareDilemma = useShareDilemma()
   const openMenu = useDilemmaMenu(dilemma, { isDetailScreen: true })
 
   return (
     <>
-      {dilemma.state !== 'hidden' && (
-        <IconButton
-          icon="share-outline"
-          label={t('actions.share')}
-          onPress={() => shareDilemma(dilemma)}
-        />
-      )}
+      {dilemma.state !== 'hidden' && <ShareButton dilemma={dilemma} />}
       <IconButton icon="ellipsis-horizontal" label={t('actions.more')} onPress={openMenu} />
     </>
   )

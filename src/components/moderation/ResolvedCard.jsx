@@ -9,7 +9,7 @@ import { Text } from '../ui/Text'
 import { UndoButton } from './UndoButton'
 
 /**
- * Stands where a decided item stood, so that the list keeps its order and a slip can be undone.
+ * Replaces a resolved item, so that the list keeps its order and the action can be undone.
  *
  * @param {object} props
  * @param {import('../../api/generated/types').QueueItem & { resolution: object }} props.item

@@ -30,7 +30,6 @@ const SCROLL_ANCHORING = { disabled: true }
  * @param {object[]} [props.items] - Replaces `query.items`, such as to add pending rows.
  * @param {boolean} [props.compactError] - For an error state below a tall header.
  * @param {boolean} [props.grouped] - Draws the rows inside one card.
- * @param {number} [props.gap] - Space between rows.
  */
 export function PagedList({
   query,
@@ -42,7 +41,6 @@ export function PagedList({
   items = query.items,
   compactError = empty?.compact,
   grouped = false,
-  gap = grouped ? 0 : spacing.md,
   contentContainerStyle,
   ...listProps
 }) {
@@ -52,6 +50,7 @@ export function PagedList({
     isRefreshing: query.isRefreshing,
     onRefresh: query.refresh,
   })
+  const gap = grouped ? 0 : spacing.md
   const lastIndex = items.length - 1
 
   const renderRow = useCallback(

@@ -3,7 +3,7 @@ import { userKeys } from '../../api/queryKeys/users'
 import { useApiQuery } from '../api/useApiQuery'
 import { usePagedQuery } from '../api/usePagedQuery'
 
-// Each pause in typing makes a query, which must not crowd the feed out of the offline cache.
+// Each pause in typing makes a query, which must not evict the feed from the offline cache.
 const SHORT_LIVED = { gcTime: 60_000, meta: { persist: false } }
 
 export function useUserSearch(query) {

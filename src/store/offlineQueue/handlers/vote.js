@@ -29,7 +29,7 @@ export const voteHandler = {
     announceResults(dilemma)
   },
 
-  // A rejection means that the cached dilemma is out of date: closed, voted on elsewhere, or gone.
+  // A rejection means that the cached dilemma is out of date: closed, voted on elsewhere, or deleted.
   onRejection(_error, { payload }, context) {
     context.queryClient.prefetchQuery(createDilemmaQueryOptions(context, payload.dilemmaId))
   },

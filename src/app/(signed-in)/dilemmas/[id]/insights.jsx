@@ -17,7 +17,7 @@ export default function InsightsScreen() {
   const dilemma = query.data
   useLiveResults(dilemma)
 
-  // The dilemma's own screen explains why it is gone or hidden, and is what others may see.
+  // The dilemma's own screen explains why it is deleted or hidden, and is what others may see.
   const isUnavailable =
     query.error?.status === 404 ||
     (dilemma && (dilemma.author.id !== accountId || dilemma.state === 'hidden'))

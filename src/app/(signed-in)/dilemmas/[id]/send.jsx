@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 
 import { SendDilemmaForm } from '../../../../components/chat/SendDilemmaForm'
+import { ShareButton } from '../../../../components/sharing/ShareButton'
 import { Screen } from '../../../../components/ui/Screen'
 import { useDilemma } from '../../../../hooks/dilemmas/useDilemma'
 
@@ -11,7 +12,11 @@ export default function SendDilemmaScreen() {
   const { data: dilemma } = useDilemma(id)
 
   return (
-    <Screen title={t('sendDilemma.title')} subtitle={dilemma?.text}>
+    <Screen
+      title={t('sendDilemma.title')}
+      subtitle={dilemma?.text}
+      actions={dilemma && <ShareButton dilemma={dilemma} />}
+    >
       <SendDilemmaForm dilemmaId={id} />
     </Screen>
   )

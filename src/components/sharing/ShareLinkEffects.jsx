@@ -1,10 +1,10 @@
 import { useRouter, useSegments } from 'expo-router'
 import { useEffect } from 'react'
 
-import { usePendingShareId } from './usePendingShareId'
+import { usePendingShareId } from '../../hooks/sharing/usePendingShareId'
 
 /** Opens the pending share link as soon as a signed-in screen is showing. */
-export function useOpenPendingShareLink() {
+export function ShareLinkEffects() {
   const router = useRouter()
   const [shareId, setShareId] = usePendingShareId()
   const isOnSignedInScreen = useSegments()[0] === '(signed-in)'
@@ -14,4 +14,6 @@ export function useOpenPendingShareLink() {
     setShareId(null)
     router.push(`/share-links/${encodeURIComponent(shareId)}`)
   }, [shareId, setShareId, isOnSignedInScreen, router])
+
+  return null
 }

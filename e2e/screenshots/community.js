@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto'
-
 import { LONGEST_NAME } from '../support/longestText'
 import { setOffline } from '../support/network'
 import { ALL_STATES, defineScreenshots, pressButtons, setUpNewUser } from '../support/screenshots'
@@ -55,10 +53,8 @@ defineScreenshots('comments-queued', {
   states: ['default'],
   async setUp(backend) {
     const { user, id, path } = await setUpNewDilemma(backend)
-    const postComment = async (text, parentId) =>
-      (await user.api.createComment({ id }, { text, parentId, idempotencyKey: randomUUID() })).data
-    const parent = await backend.createComment('Never mind')
-    await backend.createComment('It’s decaf, if that helps', parent.id)
+    const parent = await backend.createComment(user, { id }, 'Never mind')
+    await backend.createComment(user, { id }, 'It’s decaf, if that helps', parent)
     await user.api.deleteComment({ id: parent.id })
     return { user, path }
   },

@@ -80,8 +80,8 @@ export function createBackend(url) {
       return (await voter.api.post(`/dilemmas/${dilemma.id}/vote`, { optionId })).data
     },
 
-    async createComment(author, dilemma, text) {
-      const body = { text, idempotencyKey: randomUUID() }
+    async createComment(author, dilemma, text, parent) {
+      const body = { text, parentId: parent?.id, idempotencyKey: randomUUID() }
       return (await author.api.createComment({ id: dilemma.id }, body)).data
     },
 

@@ -29,7 +29,7 @@ defineScreenshots('welcome-session-expired', {
   interact: (page) => page.getByText(/You were signed out/).waitFor(),
 })
 
-defineScreenshots('sign-in', { path: '/sign-in', setUp, states: ['default', 'small', 'offline'] })
+defineScreenshots('sign-in', { path: '/sign-in', setUp, states: ['default', 'longest', 'offline'] })
 defineScreenshots('sign-in-refused', {
   path: '/sign-in',
   setUp,
@@ -41,7 +41,11 @@ defineScreenshots('sign-in-refused', {
   },
 })
 
-defineScreenshots('onboarding-about', { path: '/onboarding', setUp })
+defineScreenshots('onboarding-about', {
+  path: '/onboarding',
+  setUp,
+  states: ['default', 'longest'],
+})
 defineScreenshots('onboarding-about-errors', {
   path: '/onboarding',
   setUp,

@@ -32,6 +32,11 @@ defineScreenshots('comment-menu', {
   interact: pressButtons('More actions for June’s comment'),
   states: ['default'],
 })
+defineScreenshots('comment-delete', {
+  setUp: setUpDiscussion,
+  interact: pressButtons('More actions for Nina’s comment', 'Delete'),
+  states: ['default'],
+})
 defineScreenshots('comments-empty', {
   setUp: setUpNewDilemma,
   states: ['default', 'loading', 'error'],
@@ -120,6 +125,21 @@ defineScreenshots('settings-edit-profile', {
 defineScreenshots('settings-photo-menu', {
   path: '/settings/edit-profile',
   interact: pressButtons(/^(Add|Change) photo/),
+  states: ['default'],
+})
+defineScreenshots('settings-discard-changes', {
+  path: '/settings/account',
+  async interact(page) {
+    await pressButtons('Edit profile')(page)
+    await page.getByRole('textbox', { name: 'Bio' }).fill('Decisive, lately.')
+    await page.getByRole('button', { name: 'Back' }).last().click()
+    await page.getByText('Discard your changes?').waitFor()
+  },
+  states: ['default'],
+})
+defineScreenshots('settings-sign-out', {
+  path: '/settings',
+  interact: pressButtons(/Sign out/),
   states: ['default'],
 })
 defineScreenshots('settings-other-devices', {

@@ -1,7 +1,13 @@
 import { castVotes, getCard, recordOutcome } from '../support/dilemmas'
 import { createMediaFiles } from '../support/mediaFiles'
 import { setOffline } from '../support/network'
-import { ALL_STATES, defineScreenshots, pressButtons, setUpNewUser } from '../support/screenshots'
+import {
+  ALL_STATES,
+  defineScreenshots,
+  pressButtons,
+  setUpNewUser,
+  showEmptyList,
+} from '../support/screenshots'
 
 const LONG_SENTENCE = 'Should I take the job in another city or stay close to everyone I know? '
 
@@ -52,6 +58,11 @@ async function hideDilemma(_author, { id }, backend) {
 const openFollowing = (page) => page.getByRole('tab', { name: 'Following' }).click()
 
 defineScreenshots('feed', { path: '/', states: ALL_STATES })
+defineScreenshots('feed-empty', {
+  path: '/',
+  interact: showEmptyList('/feed'),
+  states: ['default'],
+})
 defineScreenshots('feed-voted', {
   path: '/',
   setUp: setUpNewUser,

@@ -1,6 +1,6 @@
 import { LONGEST_NAME } from '../support/longestText'
 import { reportTarget, suspendUser } from '../support/moderation'
-import { ALL_STATES, defineScreenshots, pressButtons } from '../support/screenshots'
+import { ALL_STATES, defineScreenshots, pressButtons, showEmptyList } from '../support/screenshots'
 
 const LONGEST_TEXT = 'You kept posting the same advertisement after we hid it. '
   .repeat(9)
@@ -22,17 +22,6 @@ function defineReportStep(name, buttonNames) {
   })
 }
 
-/** Reloads the page with an empty list at `pathname`, and the matching count. */
-async function showEmptyList(page, pathname) {
-  await page.route(new RegExp(pathname), async (route) =>
-    route.fulfill({
-      response: await route.fetch(),
-      json: { items: [], nextCursor: null, count: 0 },
-    }),
-  )
-  await page.reload()
-}
-
 defineScreenshots('moderation-queue', {
   path: '/moderation',
   setUp: signInModerator,
@@ -51,7 +40,7 @@ defineScreenshots('moderation-queue-empty', {
   path: '/moderation',
   setUp: signInModerator,
   states: ['default'],
-  interact: (page) => showEmptyList(page, '/moderation/queue'),
+  interact: showEmptyList('/moderation/queue'),
 })
 defineScreenshots('moderation-suspend', {
   path: '/moderation',
@@ -94,7 +83,7 @@ defineScreenshots('moderation-log-empty', {
   path: '/moderation/log',
   setUp: signInModerator,
   states: ['default'],
-  interact: (page) => showEmptyList(page, '/moderation/actions'),
+  interact: showEmptyList('/moderation/actions'),
 })
 
 defineReportStep('report-reason', [])

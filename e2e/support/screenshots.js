@@ -126,3 +126,18 @@ export function pressButtons(...names) {
 
 /** A `setUp` for empty states. */
 export const setUpNewUser = async (backend) => ({ user: await backend.createUser() })
+
+/** Returns an `interact` that reloads the page with an empty list at `pathname`, and a count of 0. */
+export function showEmptyList(pathname) {
+  return async (page, { backend }) => {
+    await page.route(
+      ({ href }) => href.startsWith(backend.url + pathname),
+      async (route) =>
+        route.fulfill({
+          response: await route.fetch(),
+          json: { items: [], nextCursor: null, count: 0 },
+        }),
+    )
+    await page.reload()
+  }
+}

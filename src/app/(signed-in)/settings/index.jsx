@@ -66,7 +66,7 @@ export default function SettingsScreen() {
         <SectionHeader title={t('sections.help')} />
         <Card padded={false}>
           <ListRow
-            icon="heart-outline"
+            icon="book-outline"
             title={t('guidelines')}
             onPress={() => router.push('/guidelines')}
           />

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.api_user import assert_error
+from tests.support.chat import send_message
 from tests.support.media import list_media_files, upload_photo
 from tests.support.moderation import (
     create_moderator,
@@ -138,3 +139,17 @@ async def test_hiding_can_be_undone_after_the_purge(
 
     assert (await later_moderator.get(f"/dilemmas/{dilemma['id']}")).status_code == 200
     assert await list_queue(later_moderator) == []
+
+
+@pytest.mark.parametrize(("is_deleted", "expected"), [(False, "Reported dilemma"), (True, None)])
+async def test_snapshot_of_a_message_holds_its_dilemma_while_that_is_visible(
+    moderator, reporter, author, author_socket, conversation, dilemma, is_deleted, expected
+):
+    message = await send_message(author_socket, conversation, dilemmaId=dilemma["id"])
+    if is_deleted:
+        await author.call("DELETE", f"/dilemmas/{dilemma['id']}")
+
+    await report_target(reporter, "message", message["id"])
+
+    [item] = await list_queue(moderator)
+    assert item["preview"]["dilemmaText"] == expected

@@ -67,7 +67,12 @@ test('Report opens the report form for the person', async () => {
   await pressByRole('button', 'More')
   await pressByRole('button', 'Report @mara_k')
 
-  expect(screen).toHaveSearchParams({ targetKind: 'user', targetId: profile.id, handle: 'mara_k' })
+  expect(screen).toHaveSearchParams({
+    targetKind: 'user',
+    targetId: profile.id,
+    handle: 'mara_k',
+    leavesOnBlock: 'true',
+  })
 })
 
 test.each([

@@ -97,7 +97,7 @@ test('another person’s message can be reported, and not deleted', async () => 
   await pressByRole('button', 'Report message')
 
   expect(screen).toHavePathnameWithParams(
-    `/report?targetKind=message&targetId=${message.id}&handle=mara_k`,
+    `/report?targetKind=message&targetId=${message.id}&handle=mara_k&leavesOnBlock=true`,
   )
 })
 

@@ -8,7 +8,13 @@ import {
 } from '../support/chat'
 import { chooseFiles, createMediaFiles } from '../support/mediaFiles'
 import { setOffline } from '../support/network'
-import { ALL_STATES, defineScreenshots, pressButtons, setUpNewUser } from '../support/screenshots'
+import {
+  ALL_STATES,
+  defineScreenshots,
+  pressButtons,
+  setUpNewUser,
+  showEmptyList,
+} from '../support/screenshots'
 
 const LONG_NAME = 'The extremely official Saturday lake committee 🏊'
 
@@ -114,6 +120,21 @@ defineScreenshots('add-members', {
 defineScreenshots('group-menu', {
   setUp: openSeededChat(isGroup),
   interact: pressButtons('Chat options'),
+  states: ['default'],
+})
+defineScreenshots('direct-chat-menu', {
+  setUp: openSeededChat(isDirectWith('theo')),
+  interact: pressButtons('Chat options'),
+  states: ['default'],
+})
+defineScreenshots('member-remove', {
+  setUp: openSeededChat(isGroup, { suffix: '/members' }),
+  interact: pressButtons('Remove June'),
+  states: ['default'],
+})
+defineScreenshots('dilemma-picker-empty', {
+  setUp: openSeededChat(isGroup, { suffix: '/dilemmas' }),
+  interact: showEmptyList('/users/'),
   states: ['default'],
 })
 defineScreenshots('group-rename', {

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
 
-import { RequestCard } from '../../components/chat/RequestCard'
+import { RequestCard, RequestSkeleton } from '../../components/chat/RequestCard'
 import { Notice } from '../../components/ui/Notice'
 import { PagedList } from '../../components/ui/PagedList'
-import { RowSkeleton } from '../../components/ui/RowSkeleton'
 import { Screen } from '../../components/ui/Screen'
 import { useConversations } from '../../hooks/chat/useConversations'
 import { useEmptyStateActions } from '../../hooks/useEmptyStateActions'
@@ -25,7 +24,7 @@ export default function RequestsScreen() {
           )
         }
         renderItem={renderRequest}
-        skeleton={<RowSkeleton rowCount={3} />}
+        skeleton={<RequestSkeleton />}
         empty={{
           icon: 'mail-open-outline',
           title: t('requests.emptyTitle'),

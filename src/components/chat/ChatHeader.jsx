@@ -39,7 +39,7 @@ export function ChatHeader({ conversation }) {
       },
       conversation.ownerId === accountId && {
         label: t('group.rename'),
-        icon: 'pencil-outline',
+        icon: 'create-outline',
         onPress: () => setIsRenaming(true),
       },
     ],

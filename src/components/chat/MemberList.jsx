@@ -80,6 +80,7 @@ export function MemberList({ group }) {
         key={member.id}
         leading={<Avatar user={member} size={AVATAR_SIZE} online={member.online && !isViewer} />}
         title={isViewer ? t('common:you') : member.displayName}
+        titleLineCount={1}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={isOwner && !isViewer && renderRemoveButton(member.displayName, member.id)}
         showChevron={false}
@@ -103,7 +104,7 @@ export function MemberList({ group }) {
             onPress={() => router.push(`/chats/${id}/add-members`)}
           />
           <ListRow
-            icon="pencil-outline"
+            icon="create-outline"
             title={t('group.rename')}
             onPress={() => setIsRenaming(true)}
           />

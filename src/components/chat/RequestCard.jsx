@@ -1,13 +1,15 @@
 import { useRouter } from 'expo-router'
+import times from 'lodash/times'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-import { spacing } from '../../constants/theme'
+import { MIN_TOUCH_TARGET, spacing } from '../../constants/theme'
 import { useSession } from '../../hooks/session/useSession'
 import { formatPreview, getConversationTitle, getPeer } from '../../lib/chat/conversations'
 import { Card } from '../ui/Card'
 import { Pressable } from '../ui/Pressable'
 import { RelativeTime } from '../ui/RelativeTime'
+import { Skeleton, SkeletonGroup } from '../ui/Skeleton'
 import { Text } from '../ui/Text'
 import { showToast } from '../ui/Toast'
 import { ConversationAvatar } from './ConversationAvatar'
@@ -51,6 +53,23 @@ export function RequestCard({ conversation }) {
         onAccepted={handleAccepted}
       />
     </Card>
+  )
+}
+
+export function RequestSkeleton() {
+  return (
+    <SkeletonGroup style={styles.card}>
+      {times(2, (index) => (
+        <Card key={index} contentStyle={styles.card}>
+          <View style={styles.header}>
+            <Skeleton width={44} height={44} />
+            <Skeleton width={120} />
+          </View>
+          <Skeleton width="80%" />
+          <Skeleton height={MIN_TOUCH_TARGET} />
+        </Card>
+      ))}
+    </SkeletonGroup>
   )
 }
 

@@ -1,3 +1,5 @@
+import { View } from 'react-native'
+
 import { Icon } from '../ui/Icon'
 import { Pressable } from '../ui/Pressable'
 import { RowContent, rowStyles } from '../ui/RowContent'
@@ -23,14 +25,14 @@ export function SelectableRow({
       feedback="highlight"
       disabled={disabled}
       onPress={onToggle}
-      style={[rowStyles.row, disabled && rowStyles.disabled]}
+      style={rowStyles.row}
     >
-      {leading}
-      <RowContent {...contentProps} />
+      <View style={disabled && rowStyles.disabled}>{leading}</View>
+      <RowContent titleLineCount={1} {...contentProps} />
       <Icon
         name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
         size={26}
-        color={isSelected ? 'primary' : 'textSecondary'}
+        color={isSelected && !disabled ? 'primary' : 'textSecondary'}
       />
     </Pressable>
   )

@@ -34,6 +34,7 @@ export function SelectionChips({ selection }) {
           label={item.displayName}
           removeLabel={t('picker.remove', { name: item.displayName })}
           onRemove={() => selection.deselect(item)}
+          style={styles.chip}
         />
       ))}
     </ScrollView>
@@ -43,4 +44,5 @@ export function SelectionChips({ selection }) {
 const styles = StyleSheet.create({
   row: { marginVertical: -spacing.xs },
   chips: { gap: spacing.sm },
+  chip: { maxWidth: 180 },
 })

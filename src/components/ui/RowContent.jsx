@@ -9,16 +9,21 @@ import { Text } from './Text'
  *
  * @param {object} props
  * @param {string} props.title
+ * @param {number} [props.titleLineCount] - Truncates a title that a user wrote.
  * @param {string} [props.subtitle]
  * @param {string} [props.icon] - An Ionicons name.
  * @param {boolean} [props.destructive]
  */
-export function RowContent({ title, subtitle, icon, destructive = false }) {
+export function RowContent({ title, titleLineCount, subtitle, icon, destructive = false }) {
   return (
     <>
       {icon && <Icon name={icon} color={destructive ? 'error' : 'primary'} />}
       <View style={rowStyles.text}>
-        <Text variant="bodyStrong" color={destructive ? 'error' : 'text'}>
+        <Text
+          variant="bodyStrong"
+          color={destructive ? 'error' : 'text'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -9,6 +9,7 @@ import { useMarkRead } from '../../hooks/chat/useMarkRead'
 import { useSession } from '../../hooks/session/useSession'
 import { formatReadState } from '../../lib/chat/conversations'
 import { buildMessageRows, convertQueuedItem } from '../../lib/chat/messageRows'
+import { ListCell } from '../ui/ListCell'
 import { ChatIntro } from './ChatIntro'
 import { TimeSeparator, UnreadSeparator } from './ChatSeparators'
 import { JumpToLatestButton } from './JumpToLatestButton'
@@ -111,6 +112,7 @@ export function MessageList({
         {...listProps}
         data={rows}
         renderItem={renderRow}
+        CellRendererComponent={ListCell}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         initialScrollIndex={initialIndex}

@@ -10,6 +10,7 @@ import { useRefreshControl } from '../../hooks/theme/useRefreshControl'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
 import { ErrorState } from './ErrorState'
+import { ListCell } from './ListCell'
 import { Spinner } from './Spinner'
 import { Text } from './Text'
 
@@ -73,6 +74,7 @@ export function PagedList({
     <FlashList
       data={items}
       renderItem={renderRow}
+      CellRendererComponent={ListCell}
       keyExtractor={getItemId}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={

@@ -61,6 +61,7 @@ defineScreenshots('rank-up', {
     await page.getByRole('heading', { name: 'Noticed' }).waitFor()
     await page.waitForTimeout(CELEBRATION_DURATION_MS)
   },
+  // The account ranks up only once.
   states: ['small'],
 })
 

@@ -1,6 +1,6 @@
 import { getButton } from '../support/buttons'
 import { fillCredentialsStep, fillProfileStep, submitAboutStep } from '../support/onboarding'
-import { defineScreenshots } from '../support/screenshots'
+import { defineScreenshots, pressButtons } from '../support/screenshots'
 
 const setUp = async () => ({ user: null })
 
@@ -51,6 +51,17 @@ defineScreenshots('onboarding-about-errors', {
   setUp,
   states: ['default'],
   interact: (page) => getButton(page, 'Continue').click(),
+})
+defineScreenshots('onboarding-leave', {
+  path: '/',
+  setUp,
+  states: ['default'],
+  async interact(page) {
+    await pressButtons('Create account')(page)
+    await page.getByRole('radio', { name: 'Woman' }).click()
+    await pressButtons('Back')(page)
+    await page.getByText('Leave sign-up?').waitFor()
+  },
 })
 defineScreenshots('onboarding-underage', {
   path: '/onboarding',

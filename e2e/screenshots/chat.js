@@ -75,6 +75,14 @@ defineScreenshots('message-menu', {
     if (state === 'small') await pressButtons('More reactions')(page)
   },
 })
+defineScreenshots('message-delete', {
+  setUp: openSeededChat(isDirectWith('omar')),
+  async interact(page) {
+    await openMessageMenu(page, 'see you at eight')
+    await pressButtons('Delete for everyone')(page)
+  },
+  states: ['default'],
+})
 defineScreenshots('chat-composer', {
   setUp: openSeededChat(isDirectWith('omar')),
   async interact(page) {

@@ -21,6 +21,12 @@ async function setUpNewDilemma(backend) {
   return { user, id, path: `/dilemmas/${id}` }
 }
 
+async function setUpBlockedUsers(backend) {
+  const user = await backend.createUser()
+  for (const handle of ['ben_o', 'ines']) await user.api.blockUser({ handle })
+  return { user }
+}
+
 async function sendComment(page, text) {
   await page.getByRole('textbox').fill(text)
   await page.getByRole('button', { name: 'Send comment' }).click()
@@ -160,9 +166,11 @@ defineScreenshots('settings-appearance', { path: '/settings/appearance', states:
 defineScreenshots('settings-blocked', {
   path: '/settings/blocked',
   states: ALL_STATES,
-  async setUp(backend) {
-    const user = await backend.createUser()
-    for (const handle of ['ben_o', 'ines']) await user.api.blockUser({ handle })
-    return { user }
-  },
+  setUp: setUpBlockedUsers,
+})
+defineScreenshots('settings-unblock', {
+  path: '/settings/blocked',
+  setUp: setUpBlockedUsers,
+  interact: pressButtons('Unblock @ines'),
+  states: ['default'],
 })

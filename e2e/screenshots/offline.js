@@ -33,3 +33,13 @@ defineScreenshots('recovery', {
     await page.getByRole('button', { name: 'Reload Tossup' }).waitFor()
   },
 })
+
+defineScreenshots('nothing-cached', {
+  path: '/',
+  async interact(page) {
+    await page.getByRole('article').first().waitFor()
+    await setOffline(page, true)
+    await page.getByRole('tab', { name: 'Following' }).click()
+    await page.getByText('You’re offline').waitFor()
+  },
+})

@@ -9,6 +9,7 @@ const MAX_LENGTHS = {
   displayName: fieldLimits.AccountUpdate.displayName.maxLength,
   label: fieldLimits.OptionCreate.label.maxLength,
   name: fieldLimits.ConversationCreate.name.maxLength,
+  note: fieldLimits.OutcomeUpdate.note.maxLength,
   text: fieldLimits.DilemmaCreate.text.maxLength,
 }
 

@@ -8,7 +8,7 @@ import { SCREENSHOT_DIRECTORY } from './paths'
 import { VIEWPORTS } from './viewports'
 import { waitUntilSettled } from './waitUntilSettled'
 
-const THEME_CHANGE_DURATION_MS = 150
+const THEME_CHANGE_DURATION_MS = 300
 // Requests that the app's frame needs in every state.
 const FRAME_REQUEST_PATTERN = /^\/(health|account|media\/.*)$/
 

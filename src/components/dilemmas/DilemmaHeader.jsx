@@ -37,7 +37,7 @@ export function DilemmaHeader({ dilemma }) {
             <Text variant="caption" color="textSecondary">
               ·
             </Text>
-            <RelativeTime timestamp={dilemma.createdAt} />
+            <RelativeTime timestamp={dilemma.createdAt} style={styles.time} />
           </View>
         </View>
       </Pressable>
@@ -61,4 +61,5 @@ const styles = StyleSheet.create({
   names: { flex: 1 },
   handleRow: { flexDirection: 'row', gap: spacing.xs },
   name: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 })

@@ -4,6 +4,7 @@ import { commentKeys } from './queryKeys/comments'
 
 const PLACEHOLDER_FIELDS = {
   state: 'deleted',
+  isDeletedLocally: true,
   author: null,
   text: '',
   mentions: [],

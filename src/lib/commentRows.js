@@ -22,7 +22,8 @@ function buildThreadRows(thread, { extraReplies = [], queuedReplies = [], replie
       : []),
     ...queuedReplies.map((item) => toQueuedRow(item, true)),
   ]
-  return thread.author || childRows.length > 0 ? [toCommentRow(thread), ...childRows] : []
+  if (thread.isDeletedLocally && childRows.length === 0) return []
+  return [toCommentRow(thread), ...childRows]
 }
 
 /**

@@ -16,6 +16,7 @@ import {
   showEmptyList,
 } from '../support/screenshots'
 
+const LONG_PRESS_MS = 1000
 const LONG_NAME = 'The extremely official Saturday lake committee 🏊'
 
 /** Opens the first seeded conversation in `state` that matches `predicate`. */
@@ -133,6 +134,38 @@ defineScreenshots('group-menu', {
 defineScreenshots('direct-chat-menu', {
   setUp: openSeededChat(isDirectWith('theo')),
   interact: pressButtons('Chat options'),
+  states: ['default'],
+})
+defineScreenshots('conversation-menu', {
+  path: '/messages',
+  async interact(page) {
+    await page.getByRole('button', { name: /^Theo/ }).click({ delay: LONG_PRESS_MS })
+  },
+  states: ['default'],
+})
+defineScreenshots('chat-delete', {
+  setUp: openSeededChat(isDirectWith('theo')),
+  interact: pressButtons('Chat options', 'Delete chat'),
+  states: ['default'],
+})
+defineScreenshots('request-delete', {
+  path: '/requests',
+  interact: pressButtons('Delete'),
+  states: ['default'],
+})
+defineScreenshots('message-discard', {
+  async setUp(backend) {
+    const [user, peer] = await createUsers(backend, ['Ana', 'Ben'])
+    const chat = await createChat(backend, user, [peer])
+    return { user, path: `/chats/${chat.id}` }
+  },
+  async interact(page) {
+    // The server refuses a control character, which leaves the message unsent.
+    await sendText(page, 'See you there\u0007')
+    await page.getByRole('button', { name: 'Retry' }).waitFor()
+    await openMessageMenu(page, 'See you there')
+    await pressButtons('Discard')(page)
+  },
   states: ['default'],
 })
 defineScreenshots('member-remove', {

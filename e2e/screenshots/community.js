@@ -2,6 +2,8 @@ import { LONGEST_NAME } from '../support/longestText'
 import { setOffline } from '../support/network'
 import { ALL_STATES, defineScreenshots, pressButtons, setUpNewUser } from '../support/screenshots'
 
+const TEXT_WITH_11_MENTIONS = '@nina @theo @june @omar @ines @kofi @sana @leo @zoe @wen @tess help!'
+
 const search = (text) => async (page) => {
   await page.getByRole('searchbox').fill(text)
   await page.getByText('Popular tags').waitFor({ state: 'hidden' })
@@ -70,10 +72,18 @@ defineScreenshots('comments-queued', {
     return { user, path }
   },
   async interact(page) {
-    await sendComment(page, '@nina @theo @june @omar @ines @kofi @sana @leo @zoe @wen @tess help!')
+    await sendComment(page, TEXT_WITH_11_MENTIONS)
     await page.getByText('Not sent').waitFor()
     await setOffline(page, true)
     await sendComment(page, 'Leaning towards tea')
+  },
+})
+defineScreenshots('comment-discard', {
+  states: ['default'],
+  setUp: setUpNewDilemma,
+  async interact(page) {
+    await sendComment(page, TEXT_WITH_11_MENTIONS)
+    await pressButtons('Discard')(page)
   },
 })
 

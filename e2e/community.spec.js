@@ -30,7 +30,7 @@ test('a comment with a mention is liked, answered and deleted', async ({ backend
   await expect(benPage.getByText('Green or black?')).toBeVisible()
 })
 
-test('following someone found in Search fills the Following feed', async ({ backend, openApp }) => {
+test('following a user found in Search fills the Following feed', async ({ backend, openApp }) => {
   const ana = await backend.createUser({ displayName: 'Ana' })
   const dilemma = await backend.createDilemma(ana, { text: 'Paint the hallway green or leave it?' })
   const page = await openApp(await backend.createUser(), '/search')

@@ -104,7 +104,7 @@ test('without votes it offers to share the link', async () => {
   expect(services.sharing.shareLink).toHaveBeenCalled()
 })
 
-test('someone other than the author is sent to the dilemma', async () => {
+test('a user other than the author is sent to the dilemma', async () => {
   const { dilemma } = await renderInsights({ author: buildAccount() })
 
   expect(screen).toHavePathname(`/dilemmas/${dilemma.id}`)

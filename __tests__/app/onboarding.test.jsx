@@ -55,7 +55,7 @@ test('creates the account with one request and opens the feed', async () => {
 })
 
 describe('age gate', () => {
-  test('refuses someone who turns 16 tomorrow, before any request', async () => {
+  test('refuses a user who turns 16 tomorrow, before any request', async () => {
     await completeAboutStep('2014-06-16')
 
     expect(screen.getByText('Tossup is for people aged 16 and over')).toBeOnTheScreen()
@@ -64,7 +64,7 @@ describe('age gate', () => {
     expect(screen).toHavePathname('/welcome')
   })
 
-  test('admits someone who turns 16 today', async () => {
+  test('admits a user who turns 16 today', async () => {
     await completeAboutStep('2014-06-15')
 
     expect(screen.getByLabelText('Handle')).toBeOnTheScreen()

@@ -6,6 +6,6 @@ test.each([
   ['2008-02-29', '2025-02-28', 16],
   ['2008-02-29', '2025-03-01', 17],
   ['2008-02-29', '2024-02-29', 16],
-])('someone born on %s is, on %s, %i years old', (birthDate, today, expectedAge) => {
+])('a user born on %s is, on %s, %i years old', (birthDate, today, expectedAge) => {
   expect(calculateAge(birthDate, today)).toBe(expectedAge)
 })

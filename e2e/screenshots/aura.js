@@ -15,7 +15,7 @@ const setUpSeededInsights = (textPrefix) => async (backend) => {
 async function setUpEveryNotification(backend) {
   const { user, dilemma, followers } = await createUserWith49Aura(backend)
   const friend = await backend.createUser({ displayName: 'Theo' })
-  const stranger = await backend.createUser({
+  const commenter = await backend.createUser({
     displayName: 'Maximiliana Featherstonehaugh-Oyelaran',
   })
   await user.api.markNotificationsRead(null, { until: '2100-01-01T00:00:00Z' })
@@ -31,7 +31,7 @@ async function setUpEveryNotification(backend) {
   await followers[0].api.likeComment({ id: comment.id })
   await friend.api.likeComment({ id: comment.id })
   await backend.createComment(
-    stranger,
+    commenter,
     trip,
     `@${user.handle} which neighbourhood would you stay in?`,
   )

@@ -13,7 +13,7 @@ const LONG_SENTENCE = 'Should I take the job in another city or stay close to ev
 
 const repeatToLength = (text, length) => text.repeat(length).slice(0, length).trim()
 
-/** Returns a `setUp` that opens a new dilemma as its author, a voter, or someone yet to vote. */
+/** Returns a `setUp` that opens a new dilemma as its author, a voter, or a user yet to vote. */
 function setUpDilemma({
   viewer,
   counts = [],

@@ -21,6 +21,7 @@ export function buildAccount(overrides) {
     aura: 300,
     role: 'user',
     showOnline: true,
+    mutedNotificationKinds: [],
     ...overrides,
   }
 }

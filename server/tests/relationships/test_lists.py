@@ -35,17 +35,17 @@ async def test_list_pages_newest_first_with_a_constant_query_count(
 
 
 async def test_followers_show_whom_the_viewer_follows_and_omit_blocked_users(create_user):
-    viewer, ana, friend, stranger, blocker = [await create_user() for _ in range(5)]
-    for follower in (friend, stranger, blocker):
+    viewer, ana, followed, unfollowed, blocker = [await create_user() for _ in range(5)]
+    for follower in (followed, unfollowed, blocker):
         await follow_user(follower, ana)
-    await follow_user(viewer, friend)
+    await follow_user(viewer, followed)
     await block_user(blocker, viewer)
 
     followers = await viewer.list_items(f"/users/{ana.handle}/followers")
 
     assert {user["id"]: user["isFollowing"] for user in followers} == {
-        friend.id: True,
-        stranger.id: False,
+        followed.id: True,
+        unfollowed.id: False,
     }
 
 

@@ -63,7 +63,7 @@ def _build_member_columns() -> list[ColumnElement[Any]]:
         has_accepted=has_accepted,
         last_read_sequence=case((has_accepted, col(member.last_read_sequence))),
     )
-    # Someone who deleted a direct conversation is still its member to the other user.
+    # A user who deleted a direct conversation is still its member to the other user.
     is_member = (col(member.conversation_id) == col(Conversation.id)) & (
         col(member.peer_id).is_not(None) | ~has_state(member, MembershipState.LEFT)
     )

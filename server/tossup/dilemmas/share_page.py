@@ -1,4 +1,4 @@
-"""The page that a share link shows to someone without the app. It holds no results."""
+"""The page that a share link shows to a visitor without the app. It holds no results."""
 
 import re
 from typing import Any

@@ -7,7 +7,7 @@ import { useApiForm } from '../forms/useApiForm'
 import { useSession } from '../session/useSession'
 import { useServerTime } from '../useServerTime'
 
-// The birth date comes first, so that someone under the minimum age enters nothing else.
+// The birth date comes first, so that a user under the minimum age enters nothing else.
 const STEPS = [
   { name: 'about', fields: ['birthDate', 'gender'] },
   { name: 'profile', fields: ['displayName', 'handle'] },

@@ -161,9 +161,10 @@ defineScreenshots('message-discard', {
   },
   async interact(page) {
     // The server refuses a control character, which leaves the message unsent.
-    await sendText(page, 'See you there\u0007')
+    const text = 'See you there\u0007'
+    await sendText(page, text)
     await page.getByRole('button', { name: 'Retry' }).waitFor()
-    await openMessageMenu(page, 'See you there')
+    await openMessageMenu(page, text)
     await pressButtons('Discard')(page)
   },
   states: ['default'],

@@ -20,6 +20,8 @@ def create_dev_settings(*, database_url: str, media_directory: Path) -> Settings
         secret_key=SecretStr("development-only-signing-secret-0123456789"),
         signups_per_hour=1_000_000,
         redis_url=None,
+        # Parallel test processes share PostgreSQL's default limit of 100 connections.
+        database_pool_size=5,
     )
 
 

@@ -61,6 +61,7 @@ def build_environment(settings, redis_url=""):
     """Point a production entry at the test's database, with the key of the test's tokens."""
     return {
         "DATABASE_URL": settings.database_url,
+        "DATABASE_POOL_SIZE": str(settings.database_pool_size),
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MEDIA_DIRECTORY": str(settings.media_directory),
         "REDIS_URL": redis_url,

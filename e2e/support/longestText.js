@@ -18,7 +18,8 @@ export const LONGEST_NAME = 'Maximiliana'.padEnd(MAX_LENGTHS.displayName, FILLER
 /** Answers `route` with the server's JSON, after padding each user-written text to its limit. */
 export async function respondWithLongestText(route) {
   const response = await route.fetch()
-  const text = await response.text()
+  const isJson = response.headers()['content-type'] === 'application/json'
+  const text = isJson && (await response.text())
   if (!text) return route.fulfill({ response })
 
   const json = JSON.parse(text, (field, value) =>
